@@ -1,0 +1,42 @@
+// Command guhar is the dataset server and the publisher's tool.
+package main
+
+import (
+	"context"
+	"fmt"
+	"os"
+	"os/signal"
+	"syscall"
+
+	"github.com/spf13/cobra"
+)
+
+func main() {
+	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	err := newRootCommand().ExecuteContext(ctx)
+	stop()
+	if err != nil {
+		fmt.Fprintln(os.Stderr, "guhar:", err)
+		os.Exit(1)
+	}
+}
+
+func newRootCommand() *cobra.Command {
+	root := &cobra.Command{
+		Use:               "guhar",
+		Short:             "Publish and serve Guhar's directory of emergency numbers",
+		SilenceErrors:     true,
+		SilenceUsage:      true,
+		CompletionOptions: cobra.CompletionOptions{DisableDefaultCmd: true},
+	}
+	root.SetOut(os.Stdout)
+	root.AddCommand(newValidateCommand(), newReleaseCommand(), newSnapshotCommand())
+	return root
+}
+
+func requireDirectoryArgument(cmd *cobra.Command, args []string) error {
+	if len(args) != 1 {
+		return fmt.Errorf("expected one directory, got %d arguments; usage: %s", len(args), cmd.UseLine())
+	}
+	return nil
+}
