@@ -1,0 +1,5 @@
+export type NetworkState = { isOnline: boolean; isWifi: boolean };
+
+export interface Network {
+  getState(): Promise<NetworkState>;
+}
