@@ -9,6 +9,8 @@ import (
 	"syscall"
 
 	"github.com/spf13/cobra"
+
+	"guhar/backend/internal/postgres"
 )
 
 func main() {
@@ -23,14 +25,20 @@ func main() {
 
 func newRootCommand() *cobra.Command {
 	root := &cobra.Command{
-		Use:               "guhar",
-		Short:             "Publish and serve Guhar's directory of emergency numbers",
+		Use:   "guhar",
+		Short: "Publish and serve Guhar's directory of emergency numbers",
+		Long: "Publish and serve Guhar's directory of emergency numbers.\n\nEnvironment:\n" +
+			"  DATABASE_URL  default " + postgres.DefaultURL + "\n" +
+			"  HTTP_ADDR     default " + defaultHTTPAddress,
 		SilenceErrors:     true,
 		SilenceUsage:      true,
 		CompletionOptions: cobra.CompletionOptions{DisableDefaultCmd: true},
 	}
 	root.SetOut(os.Stdout)
-	root.AddCommand(newValidateCommand(), newReleaseCommand(), newSnapshotCommand())
+	root.AddCommand(
+		newValidateCommand(), newReleaseCommand(), newSnapshotCommand(),
+		newMigrateCommand(), newPublishCommand(), newExportCommand(), newServeCommand(),
+	)
 	return root
 }
 

@@ -1,0 +1,1 @@
+DROP TABLE contacts, sources, categories, palikas, districts, provinces, releases;
