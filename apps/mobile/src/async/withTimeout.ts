@@ -4,18 +4,27 @@ export class TimeoutError extends Error {
   }
 }
 
-/** Rejects with a `TimeoutError` after `timeoutMs`, even if `promise` never settles. */
+/**
+ * Rejects with a `TimeoutError` after `timeoutMs`, even if `promise` never settles. Rejects at once
+ * when `signal` aborts.
+ */
 export async function withTimeout<Value>(
   promise: Promise<Value>,
   timeoutMs: number,
+  signal?: AbortSignal,
 ): Promise<Value> {
   let timer: ReturnType<typeof setTimeout> | undefined;
-  const timeout = new Promise<never>((_resolve, reject) => {
+  let rejectAsAborted = (): void => {};
+  const interruption = new Promise<never>((_resolve, reject) => {
     timer = setTimeout(() => reject(new TimeoutError(timeoutMs)), timeoutMs);
+    rejectAsAborted = () => reject(new Error('signal was aborted'));
   });
+  if (signal?.aborted) rejectAsAborted();
+  signal?.addEventListener('abort', rejectAsAborted);
   try {
-    return await Promise.race([promise, timeout]);
+    return await Promise.race([interruption, promise]);
   } finally {
     clearTimeout(timer);
+    signal?.removeEventListener('abort', rejectAsAborted);
   }
 }
