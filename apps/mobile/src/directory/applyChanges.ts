@@ -1,3 +1,5 @@
+import { indexContacts, reindexContactsOfLabels, unindexContacts } from '../search/indexContacts';
+import { indexLabels, LABEL_KINDS, LABEL_TABLES } from '../search/indexLabels';
 import type { Database, SqlExecutor } from '../storage/database';
 import type { DatasetChanges, DatasetMeta } from '../sync/apiTypes';
 
@@ -31,7 +33,17 @@ const TABLE_FIELDS: { [Table in TableName]: (keyof DatasetChanges[Table][number]
   ],
 };
 
+/** Contacts come last, so that they are indexed with the new names of their labels. */
 const TABLE_NAMES = Object.keys(TABLE_FIELDS) as TableName[];
+
+const SEARCH_TABLE_NAMES = ['search_names', 'search_labels', 'search_phrases', 'search_words'];
+
+const FTS_COMMAND = 'INSERT INTO search_index (search_index) VALUES (?)';
+
+/** Records are written in batches, between which the JavaScript thread is free to draw. */
+const BATCH_SIZE = 100;
+
+type TableRecord = DatasetChanges[TableName][number];
 
 /** The stored rows do not add up to the release, so only the whole dataset can repair them. */
 export class ContactCountMismatchError extends Error {
@@ -48,10 +60,16 @@ export class ContactCountMismatchError extends Error {
  */
 export async function applyChanges(database: Database, changes: DatasetChanges): Promise<void> {
   await database.withTransaction(async (transaction) => {
+    const isReplacement = changes.baseVersion === 0;
+    if (isReplacement) await deleteAllRows(transaction);
     for (const table of TABLE_NAMES) {
-      if (changes.baseVersion === 0) await transaction.execute(`DELETE FROM ${table}`);
-      await writeRecords(transaction, table, changes[table]);
+      const records: TableRecord[] = changes[table];
+      for (let start = 0; start < records.length; start += BATCH_SIZE) {
+        await applyBatch(transaction, table, records.slice(start, start + BATCH_SIZE));
+      }
     }
+    // Every batch adds an FTS5 segment, and a query reads each of them.
+    if (isReplacement) await transaction.run(FTS_COMMAND, ['optimize']);
     await checkConsistency(transaction, changes.meta);
     await transaction.run('INSERT OR REPLACE INTO dataset_meta VALUES (1, ?, ?, ?)', [
       changes.meta.version,
@@ -61,10 +79,34 @@ export async function applyChanges(database: Database, changes: DatasetChanges):
   });
 }
 
+async function deleteAllRows(transaction: SqlExecutor): Promise<void> {
+  for (const table of [...TABLE_NAMES, ...SEARCH_TABLE_NAMES]) {
+    await transaction.execute(`DELETE FROM ${table}`);
+  }
+  await transaction.run(FTS_COMMAND, ['delete-all']);
+}
+
+/** Writes `records` and brings the search index up to date with them. */
+async function applyBatch(
+  transaction: SqlExecutor,
+  table: TableName,
+  records: TableRecord[],
+): Promise<void> {
+  const ids = records.map((record) => record.id);
+  if (table === 'contacts') await unindexContacts(transaction, ids);
+  await writeRecords(transaction, table, records);
+  if (table === 'contacts') await indexContacts(transaction, ids);
+  const labelKind = LABEL_KINDS.find((kind) => LABEL_TABLES[kind] === table);
+  if (labelKind) {
+    await indexLabels(transaction, labelKind, ids);
+    await reindexContactsOfLabels(transaction, labelKind, ids);
+  }
+}
+
 async function writeRecords(
   transaction: SqlExecutor,
   table: TableName,
-  records: DatasetChanges[TableName],
+  records: TableRecord[],
 ): Promise<void> {
   const fields: string[] = TABLE_FIELDS[table];
   const columns = fields.map((field) => field.replace(/[A-Z]/g, '_$&').toLowerCase());

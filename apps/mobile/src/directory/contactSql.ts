@@ -37,6 +37,12 @@ export const SUMMARY_JOINS = `
   LEFT JOIN districts ON districts.id = contacts.district_id
   LEFT JOIN palikas ON palikas.id = contacts.palika_id`;
 
+/** Ward offices sort by palika and ward number, because by name ward 10 would precede ward 2. */
+export const LIST_ORDER = `
+  contacts.verification_status = 'outdated', contacts.priority,
+  iif(contacts.category_id = 'ward_office', printf('%s %03d', contacts.palika_id, contacts.ward_no), ''),
+  contacts.name, contacts.id`;
+
 /** The `WHERE` condition on `contacts` for `filter`. The narrowest area implies the wider ones. */
 export function buildFilterCondition(filter: ContactFilter): SqlCondition {
   const area = buildAreaCondition(filter);

@@ -1,6 +1,7 @@
 import type { SqlExecutor } from '../storage/database';
 import {
   buildFilterCondition,
+  LIST_ORDER,
   SUMMARY_COLUMNS,
   SUMMARY_JOINS,
   toContactSummary,
@@ -16,12 +17,6 @@ type DetailRow = SummaryRow &
     sourceType: SourceType;
     sourceUrl: string | null;
   };
-
-/** Ward offices sort by palika and ward number, because by name ward 10 would precede ward 2. */
-const LIST_ORDER = `
-  contacts.verification_status = 'outdated', contacts.priority,
-  iif(contacts.category_id = 'ward_office', printf('%s %03d', contacts.palika_id, contacts.ward_no), ''),
-  contacts.name, contacts.id`;
 
 export async function listNationalContacts(database: SqlExecutor): Promise<ContactSummary[]> {
   const rows = await database.getAll<SummaryRow>(

@@ -85,5 +85,42 @@ CREATE INDEX contacts_by_palika ON contacts (palika_id, category_id);
 CREATE INDEX contacts_by_category ON contacts (category_id);
 CREATE INDEX national_contacts ON contacts (priority) WHERE is_national;
 
+-- The search tables are derived from the ones above by applyChanges; see docs/search.md.
+CREATE VIRTUAL TABLE search_index USING fts5 (
+  name, label, alias,
+  content = '', contentless_delete = 1, detail = column, prefix = 1,
+  tokenize = "ascii tokenchars '_'"
+);
+
+CREATE TABLE search_names (
+  row_id INTEGER PRIMARY KEY,
+  name_terms TEXT NOT NULL
+);
+
+CREATE TABLE search_labels (
+  kind TEXT NOT NULL,
+  id TEXT NOT NULL,
+  name_terms TEXT NOT NULL,
+  alias_terms TEXT NOT NULL,
+  locality_terms TEXT NOT NULL,
+  PRIMARY KEY (kind, id)
+) WITHOUT ROWID;
+
+CREATE TABLE search_phrases (
+  key TEXT NOT NULL,
+  phrase TEXT NOT NULL,
+  kind TEXT NOT NULL,
+  id TEXT NOT NULL,
+  is_locality INTEGER NOT NULL,
+  PRIMARY KEY (key, phrase, kind, id)
+) WITHOUT ROWID;
+
+CREATE TABLE search_words (
+  word TEXT PRIMARY KEY,
+  key TEXT NOT NULL,
+  use_count INTEGER NOT NULL
+) WITHOUT ROWID;
+CREATE INDEX search_words_by_key ON search_words (key);
+
 PRAGMA user_version = ${DIRECTORY_SCHEMA_VERSION};
 `;
