@@ -126,11 +126,11 @@ func checkDataLoss(text string) error {
 	case strings.ContainsRune(text, utf8.RuneError):
 		return errors.New(`the text is not UTF-8; save the file as "CSV UTF-8"`)
 	case strings.Contains(text, "??"):
-		return errors.New(`Nepali letters were replaced by "?"; restore the file and save it as "CSV UTF-8"`)
+		return errors.New(`the Nepali letters were replaced by "?"; restore the file and save it as "CSV UTF-8"`)
 	case strings.Contains(text, "à¤"):
-		return errors.New("Nepali letters were decoded as Windows-1252; restore the file and import it as UTF-8")
+		return errors.New("the Nepali letters were decoded as Windows-1252; restore the file and import it as UTF-8")
 	case scientificPattern.MatchString(text):
-		return errors.New("scientific notation has lost digits; format the column as Text and enter the number again")
+		return errors.New("scientific notation can hide digits; format the column as Text and enter the number again")
 	case spreadsheetErrorPattern.MatchString(text):
 		return errors.New("this is a spreadsheet error; format the column as Text and enter the value again")
 	}
@@ -164,6 +164,9 @@ func parseDate(text string) (time.Time, error) {
 	}
 	if ambiguousDatePattern.MatchString(text) {
 		return time.Time{}, errors.New("the order of day and month is ambiguous; format the column as YYYY-MM-DD")
+	}
+	if _, err := strconv.Atoi(text); err == nil {
+		return time.Time{}, errors.New("this is a date formatted as a number; format the column as YYYY-MM-DD")
 	}
 	return time.Time{}, errors.New("expected a date as YYYY-MM-DD")
 }

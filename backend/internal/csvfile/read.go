@@ -31,20 +31,20 @@ func ReadRows(directory string) (*dataset.Dataset, error) {
 	rows := &dataset.Dataset{}
 	files := map[string]tableFile{}
 	var problems []Problem
-	isComplete := true
+	isIncomplete := map[string]bool{}
 	for _, table := range rows.Tables() {
 		file := tableFile{path: filepath.Join(directory, getFileName(table)), columns: table.Columns()}
 		var structureProblems []Problem
 		file.records, structureProblems = readRecords(file.path, file.columns)
-		isComplete = isComplete && len(structureProblems) == 0
+		isIncomplete[table.Name] = len(structureProblems) > 0
 		problems = append(problems, structureProblems...)
 		problems = append(problems, file.parseInto(table)...)
 		files[table.Name] = file
 	}
 
-	// With rows missing, validation would report every reference to them.
-	if isComplete {
-		for _, violation := range rows.Validate() {
+	for _, violation := range rows.Validate() {
+		// A row that seems absent from an incomplete table may be one that could not be read.
+		if !isIncomplete[violation.SearchedTable] {
 			problems = append(problems, files[violation.Table].locate(violation))
 		}
 	}

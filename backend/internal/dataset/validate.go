@@ -14,6 +14,8 @@ type Violation struct {
 	RowIndex int
 	Column   string
 	Reason   string
+	// SearchedTable is set if the violation is a row's absence from that table.
+	SearchedTable string
 }
 
 // Validate returns every violation in d.
@@ -32,7 +34,10 @@ func (d *Dataset) Validate() []Violation {
 		checkChannels(contact, report)
 	}
 	if !slices.ContainsFunc(d.Contacts, func(contact *Contact) bool { return contact.IsNational }) {
-		v.newReporter(TableContacts, WholeTable)("is_national", "no contact is a national number; at least one is required")
+		v.violations = append(v.violations, Violation{
+			Table: TableContacts, RowIndex: WholeTable, Column: "is_national", SearchedTable: TableContacts,
+			Reason: "no contact is a national number; at least one needs is_national true",
+		})
 	}
 	return v.violations
 }
@@ -71,7 +76,7 @@ func (v *validator) checkTable(table Table) {
 			if reason := checkField(field); reason != "" {
 				report(field.Column, reason)
 			} else {
-				v.checkReference(field, report)
+				v.checkReference(table.Name, index, field)
 			}
 		}
 		id := row.Header().ID
@@ -83,10 +88,13 @@ func (v *validator) checkTable(table Table) {
 	v.rowsByID[table.Name] = seen
 }
 
-func (v *validator) checkReference(field Field, report reporter) {
-	table, isReference := referencedTables[field.Column]
-	if isReference && field.String() != "" && v.rowsByID[table][field.String()] == nil {
-		report(field.Column, "unknown id: not in "+table)
+func (v *validator) checkReference(table string, rowIndex int, field Field) {
+	target, isReference := referencedTables[field.Column]
+	if isReference && field.String() != "" && v.rowsByID[target][field.String()] == nil {
+		v.violations = append(v.violations, Violation{
+			Table: table, RowIndex: rowIndex, Column: field.Column, SearchedTable: target,
+			Reason: "unknown id: not in " + target,
+		})
 	}
 }
 

@@ -60,12 +60,7 @@ func (h *handler) GetDatasetChanges(w http.ResponseWriter, r *http.Request, para
 }
 
 func (h *handler) findChanges(rawQuery string, since time.Time) (*encodedResponse, error) {
-	// The generated binder also accepts an empty value, a date without a time and a malformed query.
-	query, err := url.ParseQuery(rawQuery)
-	if err == nil && query.Has("since") {
-		_, err = time.Parse(time.RFC3339, query.Get("since"))
-	}
-	if err != nil {
+	if !isValidQuery(rawQuery) {
 		return nil, errInvalidSince
 	}
 	release, err := h.cache.getRelease()
@@ -73,6 +68,17 @@ func (h *handler) findChanges(rawQuery string, since time.Time) (*encodedRespons
 		return nil, err
 	}
 	return release.getChanges(since)
+}
+
+// isValidQuery rejects what the generated binder lets through: a malformed query,
+// and a since that is repeated, empty or a date without a time.
+func isValidQuery(rawQuery string) bool {
+	query, err := url.ParseQuery(rawQuery)
+	values := query["since"]
+	if err == nil && len(values) == 1 {
+		_, err = time.Parse(time.RFC3339, values[0])
+	}
+	return err == nil && len(values) <= 1
 }
 
 func (h *handler) GetHealth(w http.ResponseWriter, _ *http.Request) {
