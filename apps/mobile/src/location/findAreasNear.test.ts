@@ -1,5 +1,5 @@
 import path from 'node:path';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createDirectoryFile, readBoundaryGrid } from '../../scripts/directoryFile';
 import { createDataset } from '../../test/datasetFixture';

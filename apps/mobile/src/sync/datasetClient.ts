@@ -1,6 +1,6 @@
 import { withTimeout } from '../async/withTimeout';
 import type { DatasetChanges, DatasetMeta } from './apiTypes';
-import { datasetChangesSchema, datasetMetaSchema } from './datasetSchemas';
+import { parseDatasetChanges, parseDatasetMeta } from './datasetSchemas';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -25,11 +25,11 @@ export function createDatasetClient(apiUrl: string, timeoutMs = REQUEST_TIMEOUT_
 
   return {
     async getMeta() {
-      return datasetMetaSchema.parse(await getJson('/dataset/meta'));
+      return parseDatasetMeta(await getJson('/dataset/meta'));
     },
     async getChanges(since) {
       const query = since === undefined ? '' : `?since=${encodeURIComponent(since)}`;
-      return datasetChangesSchema.parse(await getJson(`/dataset/changes${query}`));
+      return parseDatasetChanges(await getJson(`/dataset/changes${query}`));
     },
   };
 }

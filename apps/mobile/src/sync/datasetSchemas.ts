@@ -17,6 +17,8 @@ type ShapeOf<Fields> = { [Name in keyof Required<Fields>]: z.ZodMiniType<Fields[
 /** Requires every member of the union, so `tsc` fails when the API gains one. */
 type EnumOf<Member extends string> = { [Name in Member]: Name };
 
+const CONTACT_BATCH_SIZE = 200;
+
 const requiredText = z.string().check(z.minLength(1));
 const optionalText = z.optional(z.string());
 const textList = z.array(z.string());
@@ -96,20 +98,37 @@ const contactSchema = z.object({
   priority: z.int(),
 } satisfies ShapeOf<ContactRecord>);
 
-/** Like every schema here, it drops unknown fields, so a newer server can add some. */
-export const datasetMetaSchema = z.object({
+const metaSchema = z.object({
   version: z.int().check(z.minimum(1)),
   publishedAt: timestamp,
   contactCount: z.int().check(z.minimum(0)),
 } satisfies ShapeOf<DatasetMeta>);
 
-export const datasetChangesSchema = z.object({
-  meta: datasetMetaSchema,
+const changesSchema = z.object({
+  meta: metaSchema,
   baseVersion: z.int().check(z.minimum(0)),
   provinces: z.array(provinceSchema),
   districts: z.array(districtSchema),
   palikas: z.array(palikaSchema),
   categories: z.array(categorySchema),
   sources: z.array(sourceSchema),
-  contacts: z.array(contactSchema),
-} satisfies ShapeOf<DatasetChanges>);
+  contacts: z.array(z.unknown()),
+} satisfies ShapeOf<Omit<DatasetChanges, 'contacts'> & { contacts: unknown[] }>);
+
+/** Throws on an invalid payload. Unknown fields are dropped, so a newer server can add some. */
+export function parseDatasetMeta(payload: unknown): DatasetMeta {
+  return metaSchema.parse(payload);
+}
+
+/** Like `parseDatasetMeta`. It yields between batches, so a large payload does not block a tap. */
+export async function parseDatasetChanges(payload: unknown): Promise<DatasetChanges> {
+  const changes = changesSchema.parse(payload);
+  const contacts: ContactRecord[] = [];
+  for (const contact of changes.contacts) {
+    contacts.push(contactSchema.parse(contact));
+    if (contacts.length % CONTACT_BATCH_SIZE === 0) {
+      await new Promise((resolve) => setTimeout(resolve, 0));
+    }
+  }
+  return { ...changes, contacts };
+}

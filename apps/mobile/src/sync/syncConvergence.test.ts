@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createContact, createDataset, KASKI } from '../../test/datasetFixture';
 import { openFixtureDirectory } from '../../test/directoryDatabase';
@@ -7,6 +7,9 @@ import { readSnapshotRows, startServerWith } from '../../test/syncFixture';
 import type { DatasetChanges } from './apiTypes';
 import { createDatasetClient } from './datasetClient';
 import { syncDataset } from './syncDataset';
+
+// The property builds several hundred database files.
+jest.setTimeout(180_000);
 
 // Few ids and values, so that rows are often edited, reverted, removed and restored.
 const contactArbitrary = fc.record({

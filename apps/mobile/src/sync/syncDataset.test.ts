@@ -10,6 +10,7 @@ import {
   startServerWith,
 } from '../../test/syncFixture';
 import { getDatasetMeta } from '../directory/datasetMeta';
+import { searchContacts } from '../search/searchContacts';
 import type { Database } from '../storage/database';
 import { createDatasetClient } from './datasetClient';
 import { syncDataset } from './syncDataset';
@@ -32,6 +33,20 @@ test('a newer release edits, adds and removes contacts and advances the version'
 
   expect(await runSync(fixture)).toBe('updated');
   expect(await readDirectoryRows(fixture.database)).toEqual(await readSnapshotRows(RELEASE_2));
+});
+
+test('search finds an added contact at once, and no longer a removed one', async () => {
+  const fixture = await createSyncFixture();
+  const page = { limit: 5, offset: 0 };
+  const findIds = async (text: string) =>
+    (await searchContacts(fixture.database, { text, filter: {}, page })).contacts.map(
+      ({ id }) => id,
+    );
+  expect([await findIds('added'), await findIds('removed')]).toEqual([[], ['removed']]);
+
+  await runSync(fixture);
+
+  expect([await findIds('added'), await findIds('removed')]).toEqual([['added'], []]);
 });
 
 test('an update downloads only the changes since the local publishedAt', async () => {
