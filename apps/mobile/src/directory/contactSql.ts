@@ -43,6 +43,13 @@ export const LIST_ORDER = `
   iif(contacts.category_id = 'ward_office', printf('%s %03d', contacts.palika_id, contacts.ward_no), ''),
   contacts.name, contacts.id`;
 
+export function joinSql(parts: SqlCondition[], separator: string): SqlCondition {
+  return {
+    sql: parts.map((part) => part.sql).join(separator),
+    parameters: parts.flatMap((part) => part.parameters),
+  };
+}
+
 /** The `WHERE` condition on `contacts` for `filter`. The narrowest area implies the wider ones. */
 export function buildFilterCondition(filter: ContactFilter): SqlCondition {
   const area = buildAreaCondition(filter);

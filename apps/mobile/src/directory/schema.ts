@@ -88,7 +88,7 @@ CREATE INDEX national_contacts ON contacts (priority) WHERE is_national;
 -- The search tables are derived from the ones above by applyChanges; see docs/search.md.
 CREATE VIRTUAL TABLE search_index USING fts5 (
   name, label, alias,
-  content = '', contentless_delete = 1, detail = column, prefix = 1,
+  content = '', contentless_delete = 1, detail = column,
   tokenize = "ascii tokenchars '_'"
 );
 

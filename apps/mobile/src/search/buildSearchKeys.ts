@@ -14,7 +14,7 @@ const FOLDING_RULES: [RegExp, string][] = [
   [/ee|y/g, 'i'], // Bheem, Bhim; Byas, Bias
   [/oo|ou/g, 'u'], // Noor, Nur; Boudha, Baudha
   [/ow(?![aeiou])/g, 'o'], // chowk, chok
-  [/wo/g, 'wa'], // Baneshwor, Baneshwar
+  [/(sh?)[bvw]o/g, '$1wa'], // Baneshwor, Baneshwar
   [/[vw]/g, 'b'], // Vir, Bir; wada, bada
   [/aun$/g, 'au'], // gaun, gau
   [/(.)h(?![aeiou])/g, '$1'], // Tehrathum, Terhathum

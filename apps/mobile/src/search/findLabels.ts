@@ -44,6 +44,10 @@ export async function findLabels(database: SqlExecutor, words: string[]): Promis
   });
 }
 
+export function covers(label: LabelMatch, wordIndex: number): boolean {
+  return label.start <= wordIndex && wordIndex < label.end;
+}
+
 function listSpans(words: string[]): Span[] {
   const spans: Span[] = [];
   for (let start = 0; start < words.length; start++) {

@@ -14,17 +14,21 @@ const KEY_ALPHABET = 'abcdeghijklmnoprstu';
 
 /** Shorter words are one edit from too many others. */
 const MIN_TYPO_LENGTH = 4;
-const MIN_PREFIX_TYPO_LENGTH = 5;
-const MIN_TWO_TYPOS_LENGTH = 8;
+const MIN_PREFIX_TYPO_LENGTH = 6;
+const MIN_LONG_KEY_LENGTH = 5;
 const MAX_TYPO_LENGTH = 30;
 
-/** Added to the number of edits. */
-const PREFIX_COST = 0.6;
-const OTHER_SCRIPT_COST = 0.3;
+/** A spelling whose key is one edit away may itself differ in one of this many letters. */
+const LETTERS_PER_EDIT = 3;
+
+/** One typo costs 1. */
+const OTHER_SCRIPT_COST = 1.3;
+const VARIANT_COST = 1.4;
+const PREFIX_COST = 0.8;
 
 /**
  * The vocabulary entries that are one edit from the spelling or the key of `typed`, nearest first,
- * then most used. If there is none and the word `isUnfinished`, those whose start is.
+ * then most used. If the word `isUnfinished`, an entry's start is enough.
  */
 export async function findSimilarWords(
   database: SqlExecutor,
@@ -46,7 +50,7 @@ export async function findSimilarWords(
       JSON.stringify(spellingEdits),
       allowsPrefix ? '~' : '',
       JSON.stringify(listSingleEdits(key, KEY_ALPHABET)),
-      allowsPrefix && key.length > MIN_PREFIX_TYPO_LENGTH ? '~' : '',
+      allowsPrefix && key.length > MIN_LONG_KEY_LENGTH ? '~' : '',
     ],
   );
   return rows
@@ -63,15 +67,16 @@ function measureCost(
 ): number {
   if (isDevanagari(typed) !== isDevanagari(row.word)) {
     // Localities have only a Latin spelling, so Devanagari may be corrected into Latin.
-    if (!isDevanagari(typed) || key.length < MIN_PREFIX_TYPO_LENGTH) return Infinity;
-    const { toWord } = measureEditDistances(key, row.key);
-    return toWord <= 1 ? toWord + OTHER_SCRIPT_COST : Infinity;
+    const isNear = isDevanagari(typed) && key.length >= MIN_LONG_KEY_LENGTH && isKeyNear(key, row);
+    return isNear ? OTHER_SCRIPT_COST : Infinity;
   }
-  const maxEditCount = typed.length >= MIN_TWO_TYPOS_LENGTH ? 2 : 1;
   const { toWord, toPrefix } = measureEditDistances(typed, row.word.replaceAll(' ', ''));
-  if (key === row.key) return Math.min(toWord, 1);
-  return Math.min(
-    toWord <= maxEditCount ? toWord : Infinity,
-    allowsPrefix && toPrefix <= 1 ? toPrefix + PREFIX_COST : Infinity,
-  );
+  if (toWord <= 1 || key === row.key) return Math.min(toWord, 1);
+  if (allowsPrefix && toPrefix <= 1) return toPrefix + PREFIX_COST;
+  const isVariant = toWord * LETTERS_PER_EDIT <= typed.length && isKeyNear(key, row);
+  return isVariant ? VARIANT_COST + toWord / typed.length : Infinity;
+}
+
+function isKeyNear(key: string, row: VocabularyRow): boolean {
+  return key[0] === row.key[0] && measureEditDistances(key, row.key).toWord <= 1;
 }

@@ -37,11 +37,16 @@ export function parseQuery(text: string): ParsedQuery {
   const phoneText = query
     .match(DIGIT_GROUPS)
     ?.find((groups) => !hasLetters || keepDigits(groups).length >= MIN_PHONE_DIGIT_COUNT);
-  const words = splitWords(phoneText ? query.replace(phoneText, ' ') : query)
-    .slice(0, MAX_WORD_COUNT)
-    .map((word) => word.replace(/^0+(?=[0-9])/, ''));
+  const words = splitQueryWords(phoneText ? query.replace(phoneText, ' ') : query);
   const phoneDigits = keepDigits(phoneText?.replace(COUNTRY_CODE, '') ?? '') || null;
   return { words: phoneDigits && words.every(isStopWord) ? [] : words, phoneDigits };
+}
+
+/** The words of `text` within the limits. A number loses its leading zeros: ward 05 is ward 5. */
+export function splitQueryWords(text: string): string[] {
+  return splitWords(text.slice(0, MAX_QUERY_LENGTH))
+    .slice(0, MAX_WORD_COUNT)
+    .map((word) => word.replace(/^0+(?=[0-9])/, ''));
 }
 
 export function isStopWord(word: string): boolean {

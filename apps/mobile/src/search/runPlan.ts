@@ -1,5 +1,6 @@
 import {
   buildFilterCondition,
+  joinSql,
   LIST_ORDER,
   SUMMARY_COLUMNS,
   SUMMARY_JOINS,
@@ -13,34 +14,58 @@ import type { SearchPlan } from './planSearch';
 import { buildScore, PHONE_DIGITS } from './scoreSql';
 import { buildMatchExpression } from './terms';
 
-export type MatchCounts = { totalCount: number; unfilteredCount: number };
+export type Matches = { contacts: ContactSummary[]; totalCount: number };
 
 /** Fewer digits occur inside too many numbers, so they must start one. */
 const MIN_INNER_DIGIT_COUNT = 4;
 
-export async function countMatches(
+/** A page of the matches of `plan` inside `filter`, or null if it has none even without `filter`. */
+export async function runPlan(
   database: SqlExecutor,
   plan: SearchPlan,
   filter: ContactFilter,
-): Promise<MatchCounts> {
-  const source = buildSource(plan);
+  page: Page,
+): Promise<Matches | null> {
+  const contacts = await listMatches(database, plan, filter, page);
+  // Most queries fit on one page, which then gives their count.
+  if (contacts.length > 0 && contacts.length < page.limit) {
+    return { contacts, totalCount: page.offset + contacts.length };
+  }
+  const source = buildSource(plan, { isScored: false });
   const condition = buildFilterCondition(filter);
-  const [counts] = await database.getAll<MatchCounts>(
+  const [counts] = await database.getAll<{ totalCount: number; unfilteredCount: number }>(
     `SELECT count(*) FILTER (WHERE ${condition.sql}) AS totalCount, count(*) AS unfilteredCount
      FROM ${source.sql}`,
     [...condition.parameters, ...source.parameters],
   );
-  return counts;
+  return counts.unfilteredCount > 0 ? { contacts, totalCount: counts.totalCount } : null;
 }
 
-export async function listMatches(
+/** The best score in the first of `plans` that matches any contact, or null if none does. */
+export async function findBestScore(
+  database: SqlExecutor,
+  plans: SearchPlan[],
+): Promise<number | null> {
+  for (const plan of plans) {
+    const score = buildScore(plan);
+    const source = buildSource(plan, { isScored: true });
+    const [{ bestScore }] = await database.getAll<{ bestScore: number | null }>(
+      `SELECT max(${score.sql}) AS bestScore FROM ${source.sql}`,
+      [...score.parameters, ...source.parameters],
+    );
+    if (bestScore !== null) return bestScore;
+  }
+  return null;
+}
+
+async function listMatches(
   database: SqlExecutor,
   plan: SearchPlan,
   filter: ContactFilter,
   page: Page,
 ): Promise<ContactSummary[]> {
   const score = buildScore(plan);
-  const source = buildSource(plan);
+  const source = buildSource(plan, { isScored: true });
   const condition = buildFilterCondition(filter);
   // The subquery picks the page first, so that only its rows are joined.
   const rows = await database.getAll<SummaryRow>(
@@ -55,14 +80,14 @@ export async function listMatches(
 }
 
 /** The tables and the `WHERE` clause that select the contacts of `plan`. */
-function buildSource(plan: SearchPlan): SqlCondition {
-  const conditions: SqlCondition[] = [];
+function buildSource(plan: SearchPlan, { isScored }: { isScored: boolean }): SqlCondition {
+  const conditions = [buildFilterCondition({ provinceId: plan.provinceId ?? undefined })];
   let tables = 'contacts';
-  if (plan.requiredWords.length > 0) {
-    const expression = buildMatchExpression(plan.requiredWords);
+  if (plan.patternsByWord.length > 0) {
+    const expression = buildMatchExpression(plan.patternsByWord);
     // CROSS JOIN fixes the order: a MATCH for each row of a filter would be far slower.
-    tables = `search_index CROSS JOIN contacts ON contacts.row_id = search_index.rowid
-              LEFT JOIN search_names ON search_names.row_id = contacts.row_id`;
+    tables = `search_index CROSS JOIN contacts ON contacts.row_id = search_index.rowid`;
+    if (isScored) tables += ' CROSS JOIN search_names USING (row_id)';
     conditions.push({
       sql: 'search_index MATCH ?',
       parameters: [plan.isNameOnly ? `name : (${expression})` : expression],
@@ -81,8 +106,6 @@ function buildSource(plan: SearchPlan): SqlCondition {
       parameters: [digits.length < MIN_INNER_DIGIT_COUNT ? `"${digits}` : digits],
     });
   }
-  return {
-    sql: `${tables} WHERE ${conditions.map((condition) => condition.sql).join(' AND ')}`,
-    parameters: conditions.flatMap((condition) => condition.parameters),
-  };
+  const { sql, parameters } = joinSql(conditions, ' AND ');
+  return { sql: `${tables} WHERE ${sql}`, parameters };
 }

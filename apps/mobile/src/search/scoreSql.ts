@@ -1,12 +1,15 @@
-import type { SqlCondition } from '../directory/contactSql';
+import { joinSql, type SqlCondition } from '../directory/contactSql';
 import type { LabelMatch } from './findLabels';
 import type { SearchPlan } from './planSearch';
-import { listTermPatterns, toKeyTerm, toSubstring, type TermPattern } from './terms';
+import { toKeyTerm, toSubstring, type TermPattern } from './terms';
 
 /** Points for each typed word. A spelling outranks a key, and a name outranks a label. */
-const NAME_POINTS = { literal: 10, phonetic: 7, literalPrefix: 6, phoneticPrefix: 2 };
+const NAME_POINTS = { literal: 10, literalPrefix: 7, phonetic: 6, phoneticPrefix: 2 };
 const LABEL_POINTS = { literal: 9, phonetic: 6, partial: 3 };
 const LOCALITY_PENALTY = 1;
+
+/** The same for every contact of a plan. It keeps the scores of two plans comparable. */
+const CATEGORY_WORD_POINTS = NAME_POINTS.literal + LABEL_POINTS.literal;
 
 /** Points for the query as a whole. */
 const WHOLE_NAME_POINTS = 30;
@@ -19,25 +22,35 @@ export const PHONE_DIGITS = "replace(contacts.phones, '-', '')";
 
 /** The SQL expression that scores a row of `contacts` joined with `search_names`. */
 export function buildScore(plan: SearchPlan): SqlCondition {
-  const parts = [
-    ...plan.requiredWords.map(scoreWord),
-    ...(plan.requiredWords.length > 0 ? [scoreWholeName(plan.words)] : []),
+  return sumScores([
+    { sql: String(plan.categoryWordCount * CATEGORY_WORD_POINTS), parameters: [] },
+    ...plan.patternsByWord.map(scoreWord),
+    ...(plan.patternsByWord.length > 0 ? [scoreWholeName(plan.words)] : []),
     ...scoreLabels(plan.labels),
     ...(plan.phoneDigits ? [scorePhone(plan.phoneDigits)] : []),
-  ];
-  return {
-    sql: parts.map((part) => part.sql).join(' + ') || '0',
-    parameters: parts.flatMap((part) => part.parameters),
-  };
+  ]);
+}
+
+export function sumScores(scores: SqlCondition[]): SqlCondition {
+  return joinSql(scores, ' + ');
+}
+
+export function buildCase(cases: SqlCondition[], otherwise: '0' | 'NULL'): SqlCondition {
+  const { sql, parameters } = joinSql(cases, ' ');
+  return { sql: `CASE ${sql} ELSE ${otherwise} END`, parameters };
+}
+
+/** A `WHEN` clause for each pair of a substring of `column` and its points. */
+export function buildSubstringCases(column: string, choices: [string, number][]): SqlCondition[] {
+  return choices.map(([substring, points]) => ({
+    sql: `WHEN instr(${column}, ?) THEN ${points}`,
+    parameters: [substring],
+  }));
 }
 
 /** The points of the first substring that `column` contains. */
 function scoreSubstrings(column: string, choices: [string, number][]): SqlCondition {
-  const cases = choices.map(([, points]) => `WHEN instr(${column}, ?) THEN ${points}`);
-  return {
-    sql: `CASE ${cases.join(' ')} ELSE 0 END`,
-    parameters: choices.map(([substring]) => substring),
-  };
+  return buildCase(buildSubstringCases(column, choices), '0');
 }
 
 export function getNamePoints({ isPrefix, isPhonetic }: TermPattern): number {
@@ -45,16 +58,16 @@ export function getNamePoints({ isPrefix, isPhonetic }: TermPattern): number {
   return isPrefix ? NAME_POINTS.literalPrefix : NAME_POINTS.literal;
 }
 
-function scoreWord(word: string): SqlCondition {
+function scoreWord(patterns: TermPattern[]): SqlCondition {
   return scoreSubstrings(
     'name_terms',
-    listTermPatterns(word).map((pattern) => [toSubstring(pattern), getNamePoints(pattern)]),
+    patterns.map((pattern) => [toSubstring(pattern), getNamePoints(pattern)]),
   );
 }
 
 function scoreWholeName(words: string[]): SqlCondition {
   const nameStart: [string, number] = [`| ${words.join(' ')}`, NAME_START_POINTS];
-  // One word is left out: every "Police" or "Ambulance" would outrank a better match.
+  // One word is no whole name: it is the start of a longer query as often as not.
   if (words.length === 1) return scoreSubstrings('name_terms', [nameStart]);
   return scoreSubstrings('name_terms', [
     [`| ${words.map(toKeyTerm).join(' ')} |`, WHOLE_NAME_POINTS],
@@ -70,15 +83,13 @@ function scoreLabels(labels: LabelMatch[]): SqlCondition[] {
     labelsBySpan.set(span, [...(labelsBySpan.get(span) ?? []), label]);
   }
   return [...labelsBySpan.values()].map((spanLabels) => {
-    const idsByCase = new Map<string, Set<string>>();
-    for (const label of spanLabels.sort((a, b) => getLabelPoints(b) - getLabelPoints(a))) {
-      const sqlCase = `WHEN contacts.${label.kind}_id IN (SELECT value FROM json_each(?)) THEN ${getLabelPoints(label)}`;
-      idsByCase.set(sqlCase, (idsByCase.get(sqlCase) ?? new Set<string>()).add(label.id));
-    }
-    return {
-      sql: `CASE ${[...idsByCase.keys()].join(' ')} ELSE 0 END`,
-      parameters: [...idsByCase.values()].map((ids) => JSON.stringify([...ids])),
-    };
+    const cases = spanLabels
+      .sort((a, b) => getLabelPoints(b) - getLabelPoints(a))
+      .map((label) => ({
+        sql: `WHEN contacts.${label.kind}_id = ? THEN ${getLabelPoints(label)}`,
+        parameters: [label.id],
+      }));
+    return buildCase(cases, '0');
   });
 }
 

@@ -2,13 +2,14 @@ import { toArea } from '../directory/areas';
 import type { SqlCondition } from '../directory/contactSql';
 import type { Area, AreaLevel, AreaPath } from '../directory/types';
 import type { SqlExecutor } from '../storage/database';
-import { findAreaTypes, findAreaTypesByPrefix } from './areaTypeWords';
+import { findAreaTypes, findAreaTypesByPrefix, type AreaType } from './areaTypeWords';
+import { assessWords } from './assessWords';
 import { buildPhraseKey } from './buildSearchKeys';
-import { MAX_QUERY_LENGTH, MAX_WORD_COUNT, removeStopWords } from './parseQuery';
-import { getNamePoints } from './scoreSql';
-import { splitWords } from './splitWords';
+import { LABEL_TABLES } from './indexLabels';
+import { removeStopWords, splitQueryWords } from './parseQuery';
+import { buildCase, buildSubstringCases, getNamePoints, sumScores } from './scoreSql';
 import { suggestRewrites } from './suggestRewrites';
-import { buildTermList, listTermPatterns, toSubstring } from './terms';
+import { buildTermList, listTermPatterns, toSubstring, type TermPattern } from './terms';
 
 export type AreaRequest = { text: string; levels: AreaLevel[]; within: Area };
 
@@ -20,29 +21,39 @@ export type AreaMatch = {
   locality: string | null;
 };
 
-type AreaRow = { level: AreaLevel; path: string; localities: string | null; ownTerms: string };
+/** The term lists and the localities are read only when words were typed. */
+type AreaRow = {
+  level: AreaLevel;
+  path: string;
+  ownTerms?: string;
+  localityTerms?: string;
+  localities?: string | null;
+};
 
-const MAX_REWRITE_ATTEMPT_COUNT = 8;
+const MAX_REWRITE_ATTEMPT_COUNT = 5;
 
-/** Every area with the rows above it, and the terms by which it is found. */
-const AREAS = `
-  SELECT label.kind AS level, label.id, coalesce(palikas.type, label.kind) AS type,
-         coalesce(palikas.name, districts.name, provinces.id) AS sort_name,
-         provinces.id AS province_id, districts.id AS district_id, palikas.id AS palika_id,
-         label.name_terms || label.alias_terms AS own_terms, label.locality_terms, palikas.localities,
-         (SELECT group_concat(name_terms || alias_terms, '') FROM search_labels
-          WHERE (kind = 'district' AND id = palikas.district_id)
-             OR (kind = 'province' AND id = districts.province_id)) AS parent_terms,
-         json_object(
-           'province', json_object('id', provinces.id, 'name', provinces.name, 'nameNe', provinces.name_ne),
-           'district', json_object('id', districts.id, 'name', districts.name, 'nameNe', districts.name_ne),
-           'palika', json_object('id', palikas.id, 'name', palikas.name, 'nameNe', palikas.name_ne,
-                                 'type', palikas.type, 'wardCount', palikas.ward_count)
-         ) AS path
-  FROM search_labels label
-  LEFT JOIN palikas ON label.kind = 'palika' AND palikas.id = label.id
-  LEFT JOIN districts ON districts.id = iif(label.kind = 'district', label.id, palikas.district_id)
-  LEFT JOIN provinces ON provinces.id = iif(label.kind = 'province', label.id, districts.province_id)`;
+/** A word that names only the province, or starts a type word, narrows a match but makes none. */
+const CONTEXT_POINTS = 0;
+const DISTRICT_POINTS = 1;
+const TYPE_POINTS = 1;
+const OWN_NAME_FACTOR = 2;
+const WHOLE_NAME_POINTS = 100;
+
+const OWN_TERMS = 'own.name_terms || own.alias_terms';
+
+const LOCALITY_COLUMNS = `, ${OWN_TERMS} AS ownTerms, own.locality_terms AS localityTerms, palikas.localities`;
+
+const AREA_TABLES = `
+  search_labels own
+  LEFT JOIN palikas ON own.kind = 'palika' AND palikas.id = own.id
+  LEFT JOIN districts ON districts.id = iif(own.kind = 'district', own.id, palikas.district_id)
+  LEFT JOIN provinces ON provinces.id = iif(own.kind = 'province', own.id, districts.province_id)`;
+
+const AREA_PATH = `json_object(
+  'province', json_object('id', provinces.id, 'name', provinces.name, 'nameNe', provinces.name_ne),
+  'district', json_object('id', districts.id, 'name', districts.name, 'nameNe', districts.name_ne),
+  'palika', json_object('id', palikas.id, 'name', palikas.name, 'nameNe', palikas.name_ne,
+                        'type', palikas.type, 'wardCount', palikas.ward_count))`;
 
 /** Lists the areas of `levels` inside `within` that match `text`, best first; blank text, all. */
 export async function searchAreas(
@@ -50,12 +61,13 @@ export async function searchAreas(
   request: AreaRequest,
 ): Promise<AreaMatch[]> {
   if (request.text.trim() === '') return findAreas(database, [], request);
-  const words = splitWords(request.text.slice(0, MAX_QUERY_LENGTH)).slice(0, MAX_WORD_COUNT);
+  const words = splitQueryWords(request.text);
   if (words.length === 0) return [];
 
   const matches = await findAreas(database, words, request);
   if (matches.length > 0) return matches;
-  const rewrites = await suggestRewrites(database, words);
+  const familiarities = await assessWords(database, words);
+  const rewrites = await suggestRewrites(database, words, familiarities);
   for (const rewrite of rewrites.slice(0, MAX_REWRITE_ATTEMPT_COUNT)) {
     const correctedMatches = await findAreas(database, rewrite.words, request);
     if (correctedMatches.length > 0) return correctedMatches;
@@ -65,107 +77,105 @@ export async function searchAreas(
 
 async function findAreas(
   database: SqlExecutor,
-  typedWords: string[],
+  words: string[],
   { levels, within }: AreaRequest,
 ): Promise<AreaMatch[]> {
-  const words = removeStopWords(typedWords);
-  const phraseKey = buildPhraseKey(typedWords);
-  const isWholeName =
-    '(level, id) IN (SELECT kind, id FROM search_phrases WHERE key = ? AND NOT is_locality)';
-  const condition = buildWordsCondition(words);
   const score = buildAreaScore(words);
   const rows = await database.getAll<AreaRow>(
-    `SELECT level, path, localities, own_terms AS ownTerms FROM (${AREAS})
-     WHERE level IN (SELECT value FROM json_each(?))
-       AND province_id IS coalesce(?, province_id) AND district_id IS coalesce(?, district_id)
-       AND palika_id IS coalesce(?, palika_id) AND (${isWholeName} OR ${condition.sql})
-     ORDER BY ${score.sql} + (${isWholeName}) DESC,
-              palika_id IS NOT NULL, district_id IS NOT NULL, sort_name, id`,
+    `SELECT own.kind AS level, ${AREA_PATH} AS path, ${score.sql} AS score
+            ${words.length > 0 ? LOCALITY_COLUMNS : ''}
+     FROM ${AREA_TABLES}
+     WHERE own.kind IN (SELECT value FROM json_each(?)) AND provinces.id IS coalesce(?, provinces.id)
+       AND districts.id IS coalesce(?, districts.id) AND palikas.id IS coalesce(?, palikas.id)
+       AND score > ${CONTEXT_POINTS}
+     ORDER BY score DESC, palikas.id IS NOT NULL, districts.id IS NOT NULL,
+              coalesce(palikas.name, districts.name), own.id`,
     [
+      ...score.parameters,
       JSON.stringify(levels),
       within.provinceId ?? null,
       within.districtId ?? null,
       within.palikaId ?? null,
-      phraseKey,
-      ...condition.parameters,
-      ...score.parameters,
-      phraseKey,
     ],
   );
-  return rows.map((row) => toAreaMatch(row, words));
+  const substrings = removeStopWords(words).flatMap(listTermPatterns).map(toSubstring);
+  return rows.map((row) => toAreaMatch(row, substrings));
 }
 
-function buildContainsCondition(column: string, word: string): SqlCondition {
-  const substrings = listTermPatterns(word).map(toSubstring);
-  return { sql: substrings.map(() => `instr(${column}, ?)`).join(' OR '), parameters: substrings };
-}
-
-/** Some word names the area itself or its type, and every other word may name an area above it. */
-function buildWordsCondition(words: string[]): SqlCondition {
-  if (words.length === 0) return { sql: 'TRUE', parameters: [] };
-  const buildCondition = (column: string, word: string, types: string[]): SqlCondition => {
-    const contains = buildContainsCondition(column, word);
-    return {
-      sql: `(${contains.sql} OR type IN (SELECT value FROM json_each(?)))`,
-      parameters: [...contains.parameters, JSON.stringify(types)],
-    };
-  };
-  const someWord = words.map((word) =>
-    buildCondition('own_terms || locality_terms', word, findAreaTypes(word)),
-  );
-  const everyWord = words.map((word, index) =>
-    buildCondition(
-      'concat(own_terms, locality_terms, parent_terms)',
-      word,
-      index > 0 ? findAreaTypesByPrefix(word) : findAreaTypes(word),
-    ),
-  );
-  return {
-    sql: `(${someWord.map(({ sql }) => sql).join(' OR ')}) AND ${everyWord.map(({ sql }) => sql).join(' AND ')}`,
-    parameters: [...someWord, ...everyWord].flatMap(({ parameters }) => parameters),
-  };
-}
-
+/** The sum of the words' points. A word that matches nothing is NULL, and so is then the sum. */
 function buildAreaScore(words: string[]): SqlCondition {
-  const scores = words.map((word) => {
-    const patterns = listTermPatterns(word);
-    const cases = [
-      ...patterns.map((pattern) => `WHEN instr(own_terms, ?) THEN ${2 * getNamePoints(pattern)}`),
-      ...patterns.map((pattern) => `WHEN instr(locality_terms, ?) THEN ${getNamePoints(pattern)}`),
-    ];
-    const substrings = patterns.map(toSubstring);
-    return {
-      sql: `CASE ${cases.join(' ')} ELSE 0 END`,
-      parameters: [...substrings, ...substrings],
-    };
-  });
+  if (words.length === 0) return { sql: '1', parameters: [] };
+  const wordsScore = sumScores(removeStopWords(words).map(scoreWord));
+  if (words.length === 1) return wordsScore;
+  // The whole name also finds "Province 5" and "Solu Dudhakunda", which no single word does.
   return {
-    sql: scores.map(({ sql }) => sql).join(' + ') || '0',
-    parameters: scores.flatMap(({ parameters }) => parameters),
+    sql: `coalesce(${wordsScore.sql}, 0) + ${WHOLE_NAME_POINTS} * ((own.kind, own.id) IN (
+            SELECT kind, id FROM search_phrases WHERE key = ? AND NOT is_locality))`,
+    parameters: [...wordsScore.parameters, buildPhraseKey(words)],
   };
 }
 
-function toAreaMatch(row: AreaRow, words: string[]): AreaMatch {
+function scoreWord(word: string): SqlCondition {
+  const patterns = listTermPatterns(word);
+  const buildCases = (column: string, factor: number): SqlCondition[] =>
+    buildSubstringCases(
+      column,
+      patterns.map((pattern) => [toSubstring(pattern), factor * getNamePoints(pattern)]),
+    );
+  return buildCase(
+    [
+      ...buildCases(OWN_TERMS, OWN_NAME_FACTOR),
+      buildTypeCase(findAreaTypes(word), TYPE_POINTS),
+      ...buildCases('own.locality_terms', 1),
+      buildParentCase(
+        'district',
+        patterns.slice(0, 1).filter((p) => !p.isPrefix),
+        DISTRICT_POINTS,
+      ),
+      buildParentCase('district', patterns, CONTEXT_POINTS),
+      buildParentCase('province', patterns, CONTEXT_POINTS),
+      buildTypeCase(findAreaTypesByPrefix(word), CONTEXT_POINTS),
+    ],
+    'NULL',
+  );
+}
+
+function buildTypeCase(types: AreaType[], points: number): SqlCondition {
+  const placeholders = types.map(() => '?').join(', ');
+  return {
+    sql: `WHEN coalesce(palikas.type, own.kind) IN (${placeholders}) THEN ${points}`,
+    parameters: types,
+  };
+}
+
+function buildParentCase(level: AreaLevel, patterns: TermPattern[], points: number): SqlCondition {
+  const tests = patterns.map(() => 'instr(name_terms || alias_terms, ?)').join(' OR ') || 'FALSE';
+  return {
+    sql: `WHEN ${LABEL_TABLES[level]}.id IN (
+            SELECT id FROM search_labels WHERE kind = '${level}' AND (${tests})) THEN ${points}`,
+    parameters: patterns.map(toSubstring),
+  };
+}
+
+function toAreaMatch(row: AreaRow, substrings: string[]): AreaMatch {
   const { province, district, palika } = JSON.parse(row.path) as Required<AreaPath>;
   const path = {
     province,
     district: row.level === 'province' ? undefined : district,
     palika: row.level === 'palika' ? palika : undefined,
   };
-  return { level: row.level, area: toArea(path), path, locality: findLocality(row, words) };
+  return { level: row.level, area: toArea(path), path, locality: findLocality(row, substrings) };
 }
 
-function findLocality(row: AreaRow, words: string[]): string | null {
-  const substringsByWord = words.map((word) => listTermPatterns(word).map(toSubstring));
-  const substrings = substringsByWord
-    .filter((wordSubstrings) => !wordSubstrings.some((text) => row.ownTerms.includes(text)))
-    .flat();
-  if (!row.localities || substrings.length === 0) return null;
-  const localities = JSON.parse(row.localities) as string[];
-  const termLists = localities.map((locality) => buildTermList([locality]));
-  for (const substring of substrings) {
-    const index = termLists.findIndex((terms) => terms.includes(substring));
-    if (index >= 0) return localities[index];
-  }
-  return null;
+/** The locality that has the closest of the typed words' `substrings`, unless the name has one. */
+function findLocality(row: AreaRow, substrings: string[]): string | null {
+  const substring = substrings.find((text) => row.localityTerms?.includes(text));
+  if (!substring || substrings.some((text) => row.ownTerms?.includes(text))) return null;
+  const localities = JSON.parse(row.localities ?? '[]') as string[];
+  // Keys are costly to build, so the plain spellings are tried first.
+  return (
+    localities.find((locality) => ` ${locality.toLowerCase()} `.includes(substring)) ??
+    localities.find((locality) => buildTermList([locality]).includes(substring)) ??
+    null
+  );
 }

@@ -3,8 +3,8 @@ import { toLatinDigits } from '../phone/digits';
 /** Latin diacritics, the Devanagari nukta, apostrophes, soft hyphens and zero-width joiners. */
 const IGNORED_CHARACTERS = /[\u0300-\u036f\u093c'’\u00ad\u200c\u200d]/g;
 
-/** The full stop inside initials, as in "B.P. Koirala". */
-const INITIAL_SEPARATOR = /\b([a-z])\.(?=[a-z]\b)/g;
+/** What separates initials, as in "B.P. Koirala" and "B P Koirala". */
+const INITIAL_SEPARATOR = /\b([a-z])[. ]+(?=[a-z]\b)/g;
 
 /** A run of digits, of Latin letters, or of Devanagari that starts with a letter. */
 const WORD = /[0-9]+|[a-z]+|[\u0904-\u0939][\u0901-\u0939\u093e-\u094d]*/g;

@@ -10,6 +10,9 @@ const KEY_MARKER = '_';
 /** A shorter key is the start of too many unrelated words, so it must match a whole key. */
 export const MIN_KEY_PREFIX_LENGTH = 4;
 
+/** Nearly every contact has an alias or a locality that starts with a shorter prefix. */
+const MIN_ALIAS_PREFIX_LENGTH = 3;
+
 /** One way in which a typed word can match a term of the index. */
 export type TermPattern = { term: string; isPrefix: boolean; isPhonetic: boolean };
 
@@ -36,7 +39,7 @@ export function listSpellings(termList: string): string[] {
     .filter((term) => term !== '' && term !== '|' && term[0] !== KEY_MARKER);
 }
 
-/** The ways in which `word` can match. A number matches only itself: ward 1 is not ward 15. */
+/** The ways in which `word` can match, closest first. A number matches only itself: 1 is not 15. */
 export function listTermPatterns(word: string): TermPattern[] {
   const wholeWord = { term: word, isPrefix: false, isPhonetic: false };
   if (isNumber(word)) return [wholeWord];
@@ -45,8 +48,8 @@ export function listTermPatterns(word: string): TermPattern[] {
   const wholeKey = { term: toKeyTerm(word), isPrefix: false, isPhonetic: true };
   const keyLength = wholeKey.term.length - KEY_MARKER.length;
   if (keyLength === 1) return [wholeWord, wordPrefix];
-  if (keyLength < MIN_KEY_PREFIX_LENGTH) return [wholeWord, wholeKey, wordPrefix];
-  return [wholeWord, wholeKey, wordPrefix, { ...wholeKey, isPrefix: true }];
+  if (keyLength < MIN_KEY_PREFIX_LENGTH) return [wholeWord, wordPrefix, wholeKey];
+  return [wholeWord, wordPrefix, wholeKey, { ...wholeKey, isPrefix: true }];
 }
 
 /** The substring by which a stored term list contains `pattern`. */
@@ -54,19 +57,16 @@ export function toSubstring(pattern: TermPattern): string {
   return pattern.isPrefix ? ` ${pattern.term}` : ` ${pattern.term} `;
 }
 
-/** The FTS5 expression that requires every one of `words`. */
-export function buildMatchExpression(words: string[]): string {
-  return words.map(buildWordExpression).join(' AND ');
+/** The FTS5 expression that requires one pattern of each word. Terms never contain a quote. */
+export function buildMatchExpression(patternsByWord: TermPattern[][]): string {
+  return patternsByWord.map(buildWordExpression).join(' AND ');
 }
 
-function buildWordExpression(word: string): string {
-  const patterns = listTermPatterns(word);
+function buildWordExpression(patterns: TermPattern[]): string {
+  const prefixes = patterns.filter(({ isPrefix }) => isPrefix).map(({ term }) => term);
   const alternatives = patterns
-    .filter(
-      ({ term, isPrefix }) => isPrefix || !patterns.some((p) => p.isPrefix && p.term === term),
-    )
+    .filter(({ term, isPrefix }) => isPrefix || !prefixes.includes(term))
     .map(({ term, isPrefix }) => `"${term}"${isPrefix ? '*' : ''}`);
-  // Nearly every contact has an alias or a locality that starts with any one letter.
-  const columns = word.length === 1 ? '{name label} : ' : '';
+  const columns = prefixes[0]?.length < MIN_ALIAS_PREFIX_LENGTH ? '{name label} : ' : '';
   return `${columns}(${alternatives.join(' OR ')})`;
 }
