@@ -43,6 +43,9 @@ export const LIST_ORDER = `
   iif(contacts.category_id = 'ward_office', printf('%s %03d', contacts.palika_id, contacts.ward_no), ''),
   contacts.name, contacts.id`;
 
+/** The SQL of the condition that keeps every row. */
+export const NO_CONDITION = 'TRUE';
+
 export function joinSql(parts: SqlCondition[], separator: string): SqlCondition {
   return {
     sql: parts.map((part) => part.sql).join(separator),
@@ -66,7 +69,10 @@ function buildAreaCondition(filter: ContactFilter): SqlCondition {
     return { sql: 'contacts.district_id = ?', parameters: [filter.districtId] };
   if (filter.provinceId)
     return { sql: 'contacts.province_id = ?', parameters: [filter.provinceId] };
-  return { sql: filter.isNationwide ? 'contacts.province_id IS NULL' : 'TRUE', parameters: [] };
+  return {
+    sql: filter.isNationwide ? 'contacts.province_id IS NULL' : NO_CONDITION,
+    parameters: [],
+  };
 }
 
 export function toContactSummary(row: SummaryRow): ContactSummary {

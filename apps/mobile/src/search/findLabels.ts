@@ -55,6 +55,8 @@ function listSpans(words: string[]): Span[] {
     for (let end = start + 1; end <= lastEnd; end++) {
       const spanWords = words.slice(start, end);
       const key = buildPhraseKey(spanWords);
+      // Folding can swallow a short word, but "koshi h" is not a spelling of Koshi.
+      if (end > start + 1 && key === buildPhraseKey(spanWords.slice(0, -1))) continue;
       const isOpen = end === words.length && key.length >= MIN_PARTIAL_KEY_LENGTH;
       spans.push({
         start,

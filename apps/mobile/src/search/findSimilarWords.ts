@@ -70,13 +70,21 @@ function measureCost(
     const isNear = isDevanagari(typed) && key.length >= MIN_LONG_KEY_LENGTH && isKeyNear(key, row);
     return isNear ? OTHER_SCRIPT_COST : Infinity;
   }
-  const { toWord, toPrefix } = measureEditDistances(typed, row.word.replaceAll(' ', ''));
+  const spelling = row.word.replaceAll(' ', '');
+  const { toWord, toPrefix } = measureEditDistances(typed, spelling);
   if (toWord <= 1 || key === row.key) return Math.min(toWord, 1);
   if (allowsPrefix && toPrefix <= 1) return toPrefix + PREFIX_COST;
-  const isVariant = toWord * LETTERS_PER_EDIT <= typed.length && isKeyNear(key, row);
-  return isVariant ? VARIANT_COST + toWord / typed.length : Infinity;
+  if (!isKeyNear(key, row)) return Infinity;
+  const editCount = Math.min(toWord, measureEditDistances(shortenVowels(typed), spelling).toWord);
+  const isVariant = editCount * LETTERS_PER_EDIT <= typed.length;
+  return isVariant ? VARIANT_COST + editCount / typed.length : Infinity;
 }
 
 function isKeyNear(key: string, row: VocabularyRow): boolean {
   return key[0] === row.key[0] && measureEditDistances(key, row.key).toWord <= 1;
+}
+
+/** A long vowel is one choice of spelling, not two typos. */
+function shortenVowels(word: string): string {
+  return word.replaceAll('aa', 'a').replaceAll('ee', 'i').replaceAll('oo', 'u');
 }

@@ -41,7 +41,7 @@ export async function indexLabels(
   const labels = await readLabels(transaction, kind, idsJson);
   const termLists = labels.map(({ id, names, aliases, localities }) => [
     id,
-    ...[names, aliases, localities].map((texts) => buildTermList(texts.map(removeNumbers))),
+    ...[names, aliases, localities].map((texts) => buildTermList(texts.filter(isUnnumbered))),
   ]);
   await transaction.run(
     `INSERT INTO search_labels
@@ -81,11 +81,9 @@ async function readLabels(
   }));
 }
 
-/** As a term, the 5 of "Province 5" would match "ward 5" for every contact in that province. */
-function removeNumbers(text: string): string {
-  return splitWords(text)
-    .filter((word) => !isNumber(word))
-    .join(' ');
+/** "Province 5" is found as a whole phrase only: as a term, its 5 would match "ward 5". */
+function isUnnumbered(text: string): boolean {
+  return !splitWords(text).some(isNumber);
 }
 
 function listPhrases(

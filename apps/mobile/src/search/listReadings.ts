@@ -35,10 +35,9 @@ export async function* listReadings(
   const typedReading = { plans: planSearch(query, familiarities, labels), corrections: [] };
 
   let typedScore: number | null = null;
-  if (isDoubtful(words, familiarities, labels)) {
-    typedScore = await findBestScore(database, typedReading.plans);
-  } else {
-    yield typedReading;
+  if (!familiarities.includes('unknown')) {
+    if (!isDoubtful(words, familiarities, labels)) yield typedReading;
+    else typedScore = await findBestScore(database, typedReading.plans);
   }
 
   const rewrites = await suggestRewrites(database, words, familiarities);
@@ -62,14 +61,15 @@ export async function* listReadings(
  */
 function isDoubtful(words: string[], familiarities: Familiarity[], labels: LabelMatch[]): boolean {
   const hasDoubtfulWord = words.some((word, index) => {
-    if (familiarities[index] === 'prefix') return findStem(word) !== null;
+    if (familiarities[index] === 'prefix')
+      return index < words.length - 1 && findStem(word) !== null;
     const isLongLatinWord = !isDevanagari(word) && word.length >= MIN_DOUBTFUL_WORD_LENGTH;
     const isCategory = labels.some((label) => label.kind === 'category' && covers(label, index));
     return familiarities[index] === 'sound' && isLongLatinWord && !isCategory;
   });
   const hasSplitAreaName = labels.some(
-    ({ kind, quality, start, end }) =>
-      kind !== 'category' && quality === 'phonetic' && end - start > 1,
+    ({ kind, isLocality, quality, start, end }) =>
+      kind !== 'category' && !isLocality && quality === 'phonetic' && end - start > 1,
   );
   return hasDoubtfulWord || hasSplitAreaName;
 }

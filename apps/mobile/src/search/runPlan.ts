@@ -2,6 +2,7 @@ import {
   buildFilterCondition,
   joinSql,
   LIST_ORDER,
+  NO_CONDITION,
   SUMMARY_COLUMNS,
   SUMMARY_JOINS,
   toContactSummary,
@@ -31,8 +32,10 @@ export async function runPlan(
   if (contacts.length > 0 && contacts.length < page.limit) {
     return { contacts, totalCount: page.offset + contacts.length };
   }
-  const source = buildSource(plan, { isScored: false });
   const condition = buildFilterCondition(filter);
+  const isFirstUnfilteredPage = page.offset === 0 && condition.sql === NO_CONDITION;
+  if (contacts.length < page.limit && isFirstUnfilteredPage) return null;
+  const source = buildSource(plan, { isScored: false });
   const [counts] = await database.getAll<{ totalCount: number; unfilteredCount: number }>(
     `SELECT count(*) FILTER (WHERE ${condition.sql}) AS totalCount, count(*) AS unfilteredCount
      FROM ${source.sql}`,

@@ -1,6 +1,6 @@
 import type { SqlExecutor } from '../storage/database';
 import type { Familiarity } from './assessWords';
-import { findRespacings, findStem, type Edit } from './findRespacings';
+import { findRespacings, type Edit } from './findRespacings';
 import { findSimilarWords } from './findSimilarWords';
 
 export type Correction = { typed: string; corrected: string };
@@ -31,7 +31,7 @@ export async function suggestRewrites(
     unknownIndexes.length > 0
       ? unknownIndexes
       : indexes
-          .filter((index) => mayBeWrong(words[index], familiarities[index], isLast(index)))
+          .filter((index) => mayBeWrong(familiarities[index], isLast(index)))
           .slice(0, MAX_SUSPECT_COUNT);
 
   const respacings = await findRespacings(database, words, suspectIndexes);
@@ -56,9 +56,8 @@ export async function suggestRewrites(
  * A word that the data spells so, or that sounds like an area, is never replaced: where Dolpa has
  * no police number, Rolpa's is not the answer. Nor is the start of a word that is being typed.
  */
-function mayBeWrong(word: string, familiarity: Familiarity, isLast: boolean): boolean {
-  if (familiarity === 'prefix') return !isLast || findStem(word) !== null;
-  return familiarity === 'sound';
+function mayBeWrong(familiarity: Familiarity, isLast: boolean): boolean {
+  return familiarity === 'sound' || (familiarity === 'prefix' && !isLast);
 }
 
 /** Extends each of `editSets` with each of one word's `edits`, unless the set has one already. */

@@ -47,7 +47,7 @@ export function listTermPatterns(word: string): TermPattern[] {
   if (word.length === 1) return [wordPrefix];
   const wholeKey = { term: toKeyTerm(word), isPrefix: false, isPhonetic: true };
   const keyLength = wholeKey.term.length - KEY_MARKER.length;
-  if (keyLength === 1) return [wholeWord, wordPrefix];
+  if (keyLength === 1 && word.length === 2) return [wholeWord, wordPrefix];
   if (keyLength < MIN_KEY_PREFIX_LENGTH) return [wholeWord, wordPrefix, wholeKey];
   return [wholeWord, wordPrefix, wholeKey, { ...wholeKey, isPrefix: true }];
 }

@@ -1,10 +1,10 @@
 /** Each Latin spelling and its Devanagari characters, as road signs in Nepal romanise them. */
 // prettier-ignore
 const SPELLINGS: Record<string, string> = {
-  a: 'अआा', i: 'इईिी', u: 'उऊुू', ri: 'ऋृ', e: 'एेऍॅ', ai: 'ऐै', o: 'ओोऑॉ', au: 'औौ',
+  a: 'ऄअआा', i: 'इईिी', u: 'उऊुू', ri: 'ऋृ', e: 'एेऍऎॅॆ', ai: 'ऐै', o: 'ओोऑऒॉॊ', au: 'औौ',
   k: 'क', kh: 'ख', g: 'ग', gh: 'घ', ng: 'ङ', ch: 'च', chh: 'छ', j: 'ज', jh: 'झ',
   t: 'टत', th: 'ठथ', d: 'डद', dh: 'ढध', n: 'ञणनंँ', p: 'प', ph: 'फ', b: 'ब', bh: 'भ', m: 'म',
-  y: 'य', r: 'र', l: 'लळ', w: 'व', sh: 'शष', s: 'स', h: 'ह',
+  y: 'य', r: 'र', l: 'लळऌ', v: 'व', sh: 'शष', s: 'स', h: 'ह',
 };
 
 const LATIN_BY_CHARACTER = new Map(
@@ -18,7 +18,6 @@ const RESPELLINGS: [RegExp, string][] = [
   [/ज्ञ/g, 'ग्य'], // ज्ञान gyan
   [/ंह/g, 'ङ्ह'], // सिंह singh
   [/ङ्(?=[क-घ])/g, 'न्'], // शङ्कर shankar
-  [/ं(?=[प-म])/g, 'म्'], // चंपा champa
   [/[ंँ]$/, ''], // काठमाडौं kathmadau
 ];
 

@@ -1,0 +1,300 @@
+import fc from 'fast-check';
+
+import { KASKI } from '../../test/datasetFixture';
+import { openBundledDirectory } from '../../test/directoryDatabase';
+import { countContacts, listContacts } from '../directory/contacts';
+import type { ContactFilter } from '../directory/types';
+import { searchContacts } from './searchContacts';
+
+const ALL_ROWS = { limit: 5000, offset: 0 };
+
+const database = openBundledDirectory();
+
+afterAll(() => database.close());
+
+function search(text: string, filter: ContactFilter = {}, page = ALL_ROWS) {
+  return searchContacts(database, { text, filter, page });
+}
+
+async function findFirstName(text: string) {
+  return (await search(text)).contacts[0]?.name;
+}
+
+async function findIds(text: string, filter: ContactFilter = {}) {
+  return (await search(text, filter)).contacts.map(({ id }) => id).sort();
+}
+
+async function listIds(filter: ContactFilter) {
+  return (await listContacts(database, filter, ALL_ROWS)).map(({ id }) => id).sort();
+}
+
+describe('names', () => {
+  it.each([
+    'bir hospital',
+    'hospital bir',
+    'bir hosp',
+    'Bīr Hóspital',
+    'vir aspatal',
+    'बिर अस्पताल',
+    'वीर अस्\u200dपताल',
+    'birhospital',
+    'bir hospital kathmandu',
+  ])('puts Bir Hospital first for "%s"', async (text) => {
+    expect(await findFirstName(text)).toBe('Bir Hospital');
+  });
+
+  it.each(['bp koirala institute', 'B. P. Koirala institute'])(
+    'reads the initials in "%s"',
+    async (text) => {
+      expect(await findFirstName(text)).toMatch(/^B\.P\. Koirala Institute/);
+    },
+  );
+
+  it('lists names that start with a single letter first', async () => {
+    expect(await findFirstName('k')).toMatch(/^K/);
+  });
+
+  it('does not take the start of Bardiya for the sound of "ward"', async () => {
+    const { contacts } = await search('bard');
+
+    expect(contacts.map(({ name }) => name)).not.toContain(
+      'Pokhara Metropolitan City Ward 5 Office',
+    );
+  });
+
+  it('requires every word', async () => {
+    expect(await findIds('bir hospital kaski')).toEqual([]);
+  });
+});
+
+describe('categories', () => {
+  it.each([
+    ['police', '100'],
+    ['prahari', '100'],
+    ['police near me', '100'],
+    ['emergency', '100'],
+    ['damkal', '101'],
+    ['आगो', '101'],
+    ['ambulence', '102'],
+  ])('puts the national number first for "%s"', async (text, expectedPhone) => {
+    expect((await search(text)).contacts[0].primaryPhone).toBe(expectedPhone);
+  });
+
+  it('lists no electricity office for "water"', async () => {
+    expect(await findIds('water')).toEqual(await listIds({ categoryId: 'water' }));
+  });
+
+  it('lists only the hospitals of Kaski for "hospital" with that filter', async () => {
+    expect(await findIds('hospital', KASKI)).toEqual(
+      await listIds({ ...KASKI, categoryId: 'hospital' }),
+    );
+  });
+
+  it.each([
+    'aspatal kaski',
+    'kaski hospitals',
+    'hospital in kaski',
+    'kaskiko aspatal',
+    'कास्कीको अस्पताल',
+    'kaski district hospital',
+  ])('lists exactly the hospitals of Kaski for "%s"', async (text) => {
+    expect(await findIds(text)).toEqual(await listIds({ ...KASKI, categoryId: 'hospital' }));
+  });
+
+  it('keeps traffic police apart from police', async () => {
+    expect(await findIds('traffic police')).toEqual(
+      await listIds({ categoryId: 'traffic_police' }),
+    );
+  });
+
+  it('reads a category and an area as a name when that category has nothing there', async () => {
+    expect(await findFirstName('kachankawal municipality')).toBe('Kachankawal Rural Municipality');
+  });
+});
+
+describe('areas', () => {
+  it.each(['ghandruk', 'घान्द्रुक'])('finds the palika of the village "%s"', async (text) => {
+    expect(await findFirstName(text)).toBe('Annapurna Rural Municipality');
+  });
+
+  it('finds a district by its alias', async () => {
+    expect(await findIds('ktm police')).toEqual(
+      await listIds({ districtId: '306', categoryId: 'police' }),
+    );
+  });
+
+  it('finds a province by its number', async () => {
+    expect(await findIds('province 5 hospital')).toEqual(
+      await listIds({ provinceId: '5', categoryId: 'hospital' }),
+    );
+  });
+
+  it('does not read the exact name of an area as the start of another', async () => {
+    expect(await findIds('hospital bara')).toEqual(
+      await listIds({ districtId: '207', categoryId: 'hospital' }),
+    );
+  });
+
+  it.each(['pokhara ward 5', 'ward no. 5 pokhara', 'वडा नं ५ पोखरा', 'पोखरा बडा ५', 'pokhara-5'])(
+    'puts the ward office first for "%s"',
+    async (text) => {
+      expect(await findFirstName(text)).toBe('Pokhara Metropolitan City Ward 5 Office');
+    },
+  );
+
+  it('does not match ward 11 for ward 1', async () => {
+    const { contacts } = await search('pokhara ward 1', KASKI);
+
+    expect(contacts.map(({ name }) => name)).toEqual(['Pokhara Metropolitan City Ward 1 Office']);
+  });
+});
+
+describe('phones', () => {
+  it.each(['061-530058', '061530058', '०६१५३००५८', '+977 61-530058', '0097761530058', '530058'])(
+    'finds the owner of %s',
+    async (text) => {
+      expect(await findFirstName(text)).toBe('Deep Hospital and Research Centre');
+    },
+  );
+
+  it('matches the start of a number', async () => {
+    expect(await findIds('061-53')).toEqual(expect.arrayContaining(await findIds('061-530058')));
+  });
+
+  it('puts a short code before the numbers that contain it', async () => {
+    expect(await findFirstName('1144')).toBe('Tourist Police');
+  });
+
+  it('never corrects a digit', async () => {
+    expect(await search('061-5300580')).toEqual({ contacts: [], totalCount: 0, corrections: [] });
+  });
+});
+
+describe('corrections', () => {
+  it.each([
+    ['ambulence', 'ambulence', 'ambulance'],
+    ['dhluikhel hospital', 'dhluikhel', 'dhulikhel'],
+    ['xhulikhel hospital', 'xhulikhel', 'dhulikhel'],
+    ['dhluikh', 'dhluikh', 'dhulikhel'],
+    ['pukhara', 'pukhara', 'pokhara'],
+    ['ram pur', 'ram pur', 'rampur'],
+    ['birhospital', 'birhospital', 'bir hospital'],
+    ['धुलिखेर अस्पताल', 'धुलिखेर', 'धुलिखेल'],
+  ])('reports a real word for "%s"', async (text, typed, corrected) => {
+    expect((await search(text)).corrections).toEqual([{ typed, corrected }]);
+  });
+
+  it('corrects two words of one query', async () => {
+    expect(await findFirstName('dhluikhel hosptial')).toBe('Dhulikhel Hospital');
+  });
+
+  it.each(['embassy', 'aspatal', 'बिर अस्पताल', 'dhulikh'])('leaves "%s" as typed', async (text) => {
+    const { totalCount, corrections } = await search(text);
+
+    expect(totalCount).toBeGreaterThan(0);
+    expect(corrections).toEqual([]);
+  });
+
+  it.each(['pharmacy', 'restaurant', 'hotel', 'school', 'snake'])(
+    'finds nothing for "%s", which the directory lacks',
+    async (text) => {
+      expect(await findIds(text)).toEqual([]);
+    },
+  );
+
+  it.each(['police dolpa', 'police dolpaa', 'डोल्पा प्रहरी'])(
+    'does not offer the police of Rolpa for "%s"',
+    async (text) => {
+      expect(await findIds(text)).toEqual([]);
+    },
+  );
+
+  it('makes the same correction when the filter hides every match', async () => {
+    const unfiltered = await search('dhluikhel hospital');
+
+    expect(await search('dhluikhel hospital', KASKI)).toEqual({
+      contacts: [],
+      totalCount: 0,
+      corrections: unfiltered.corrections,
+    });
+  });
+});
+
+describe('paging and filters', () => {
+  it('lists the contacts of the filter for blank text', async () => {
+    const page = { limit: 10, offset: 10 };
+
+    expect(await search('  ', KASKI, page)).toEqual({
+      contacts: await listContacts(database, KASKI, page),
+      totalCount: await countContacts(database, KASKI),
+      corrections: [],
+    });
+  });
+
+  it.each(['kaski', 'hosptial', '061'])('pages through "%s" without a gap', async (text) => {
+    const { contacts, totalCount } = await search(text);
+
+    for (let offset = 0; offset < totalCount + 50; offset += 50) {
+      expect(await search(text, {}, { limit: 50, offset })).toMatchObject({
+        contacts: contacts.slice(offset, offset + 50),
+        totalCount,
+      });
+    }
+  });
+
+  it.each(['k', 'hospital', 'helth post', '98'])(
+    'only hides matches of "%s" by a filter',
+    async (text) => {
+      const { contacts } = await search(text);
+
+      expect((await search(text, KASKI)).contacts).toEqual(
+        contacts.filter(({ district }) => district?.name === 'Kaski'),
+      );
+    },
+  );
+});
+
+describe('unusual text', () => {
+  it.each(['🚑', '"', '*', '%', "'; --", '\0', '\ud800', '्', '+977', '中文'])(
+    'finds nothing for %j',
+    async (text) => {
+      expect(await search(text)).toEqual({ contacts: [], totalCount: 0, corrections: [] });
+    },
+  );
+
+  it('reads FTS5 syntax as plain text', async () => {
+    expect(await findFirstName('"bir" AND (hospital*)')).toBe('Bir Hospital');
+  });
+
+  it('reads only the start of a very long text', async () => {
+    expect(await findFirstName(`bir hospital${' '.repeat(10_000)}zzz`)).toBe('Bir Hospital');
+  });
+
+  it('counts what it lists, for any text', async () => {
+    const pieces = [
+      'ward',
+      'no',
+      '5',
+      '061',
+      'kaski',
+      'province',
+      'district',
+      'hosp',
+      'aspatal',
+      'ko',
+    ];
+    const piece = fc.oneof(
+      fc.constantFrom(...pieces, 'वडा', 'का', 'NOT', '_'),
+      fc.stringMatching(/^[a-z]{1,8}$/),
+      fc.string({ unit: 'binary', maxLength: 3 }),
+    );
+    await fc.assert(
+      fc.asyncProperty(fc.array(piece, { maxLength: 5 }), async (words) => {
+        const { contacts, totalCount } = await search(words.join(' '), {}, { limit: 3, offset: 0 });
+
+        expect(contacts).toHaveLength(Math.min(3, totalCount));
+      }),
+      { seed: 2083, numRuns: 500 },
+    );
+  });
+});
