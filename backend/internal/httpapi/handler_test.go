@@ -129,7 +129,7 @@ func TestETagOfPreviousReleaseGets200(t *testing.T) {
 func TestOnlySuccessfulResponsesAreCacheable(t *testing.T) {
 	api := newAPI(t)
 
-	require.Equal(t, "public, max-age=3", api.sendGet("/dataset/meta").Header().Get("Cache-Control"))
+	require.Equal(t, "public, max-age=2", api.sendGet("/dataset/meta").Header().Get("Cache-Control"))
 	require.Equal(t, "no-store", api.sendGet("/dataset/changes?since=x").Header().Get("Cache-Control"))
 }
 

@@ -7,20 +7,33 @@ import (
 	"encoding/json"
 	"errors"
 	"fmt"
+	"maps"
 	"net/http"
 	"strconv"
 	"strings"
 )
 
 // A publish shows within max-age plus PollInterval plus the load time, which must total under 5 s.
-const cacheControl = "public, max-age=3"
+const cacheControl = "public, max-age=2"
 
-// encodedResponse is an immutable JSON body in both content codings.
+// encodedResponse is an immutable JSON body in both content codings. Its header values are
+// built once and shared by all requests, which saves an allocation for each.
 type encodedResponse struct {
-	identityBody []byte
-	gzipBody     []byte
+	identity representation
+	gzip     representation
 	// opaqueTag is the quoted part of the ETag. The ETag is weak because both codings share it.
-	opaqueTag string
+	opaqueTag   string
+	cacheHeader http.Header
+}
+
+type representation struct {
+	header http.Header
+	body   []byte
+}
+
+func newRepresentation(body []byte) representation {
+	header := http.Header{"Content-Type": {"application/json"}, "Content-Length": {strconv.Itoa(len(body))}}
+	return representation{header: header, body: body}
 }
 
 func encodeResponse(value any) (*encodedResponse, error) {
@@ -38,28 +51,31 @@ func encodeResponse(value any) (*encodedResponse, error) {
 		return nil, fmt.Errorf("compress response: %w", err)
 	}
 	digest := sha256.Sum256(body)
-	return &encodedResponse{identityBody: body, gzipBody: compressed.Bytes(), opaqueTag: fmt.Sprintf(`"%x"`, digest[:12])}, nil
+	opaqueTag := fmt.Sprintf(`"%x"`, digest[:12])
+	response := &encodedResponse{
+		identity:    newRepresentation(body),
+		gzip:        newRepresentation(compressed.Bytes()),
+		opaqueTag:   opaqueTag,
+		cacheHeader: http.Header{"Etag": {"W/" + opaqueTag}, "Cache-Control": {cacheControl}, "Vary": {"Accept-Encoding"}},
+	}
+	response.gzip.header.Set("Content-Encoding", "gzip")
+	return response, nil
 }
 
 func (e *encodedResponse) ServeHTTP(w http.ResponseWriter, r *http.Request) {
-	header := w.Header()
-	header.Set("Etag", "W/"+e.opaqueTag)
-	header.Set("Cache-Control", cacheControl)
-	header.Set("Vary", "Accept-Encoding")
+	maps.Copy(w.Header(), e.cacheHeader)
 	if condition := r.Header.Get("If-None-Match"); condition == "*" || strings.Contains(condition, e.opaqueTag) {
 		w.WriteHeader(http.StatusNotModified)
 		return
 	}
 
-	body := e.identityBody
-	if len(e.gzipBody) < len(body) && acceptsGzip(r.Header.Get("Accept-Encoding")) {
-		body = e.gzipBody
-		header.Set("Content-Encoding", "gzip")
+	selected := e.identity
+	if len(e.gzip.body) < len(e.identity.body) && acceptsGzip(r.Header.Get("Accept-Encoding")) {
+		selected = e.gzip
 	}
-	header.Set("Content-Type", "application/json")
-	header.Set("Content-Length", strconv.Itoa(len(body)))
+	maps.Copy(w.Header(), selected.header)
 	// A write fails only if the client disconnected, and the error would contain its address.
-	_, _ = w.Write(body)
+	_, _ = w.Write(selected.body)
 }
 
 // acceptsGzip reports whether an Accept-Encoding value lists gzip with a weight above 0.
