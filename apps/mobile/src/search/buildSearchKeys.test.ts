@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { readSnapshot } from '../../scripts/directoryFile';
 import { buildPhraseKey, buildSearchKeys } from './buildSearchKeys';

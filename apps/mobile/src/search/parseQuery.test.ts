@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { toNepaliDigits } from '../phone/digits';
 import { MAX_QUERY_LENGTH, MAX_WORD_COUNT, parseQuery, removeStopWords } from './parseQuery';

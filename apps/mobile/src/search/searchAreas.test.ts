@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { ANNAPURNA, KASKI, POKHARA } from '../../test/datasetFixture';
 import { openBundledDirectory } from '../../test/directoryDatabase';

@@ -1,32 +1,8 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
+import { database, findFirstName, findIds, listIds, search } from '../../test/bundledSearch';
 import { KASKI } from '../../test/datasetFixture';
-import { openBundledDirectory } from '../../test/directoryDatabase';
 import { countContacts, listContacts } from '../directory/contacts';
-import type { ContactFilter } from '../directory/types';
-import { searchContacts } from './searchContacts';
-
-const ALL_ROWS = { limit: 5000, offset: 0 };
-
-const database = openBundledDirectory();
-
-afterAll(() => database.close());
-
-function search(text: string, filter: ContactFilter = {}, page = ALL_ROWS) {
-  return searchContacts(database, { text, filter, page });
-}
-
-async function findFirstName(text: string) {
-  return (await search(text)).contacts[0]?.name;
-}
-
-async function findIds(text: string, filter: ContactFilter = {}) {
-  return (await search(text, filter)).contacts.map(({ id }) => id).sort();
-}
-
-async function listIds(filter: ContactFilter) {
-  return (await listContacts(database, filter, ALL_ROWS)).map(({ id }) => id).sort();
-}
 
 describe('names', () => {
   it.each([
@@ -167,56 +143,6 @@ describe('phones', () => {
 
   it('never corrects a digit', async () => {
     expect(await search('061-5300580')).toEqual({ contacts: [], totalCount: 0, corrections: [] });
-  });
-});
-
-describe('corrections', () => {
-  it.each([
-    ['ambulence', 'ambulence', 'ambulance'],
-    ['dhluikhel hospital', 'dhluikhel', 'dhulikhel'],
-    ['xhulikhel hospital', 'xhulikhel', 'dhulikhel'],
-    ['dhluikh', 'dhluikh', 'dhulikhel'],
-    ['pukhara', 'pukhara', 'pokhara'],
-    ['ram pur', 'ram pur', 'rampur'],
-    ['birhospital', 'birhospital', 'bir hospital'],
-    ['धुलिखेर अस्पताल', 'धुलिखेर', 'धुलिखेल'],
-  ])('reports a real word for "%s"', async (text, typed, corrected) => {
-    expect((await search(text)).corrections).toEqual([{ typed, corrected }]);
-  });
-
-  it('corrects two words of one query', async () => {
-    expect(await findFirstName('dhluikhel hosptial')).toBe('Dhulikhel Hospital');
-  });
-
-  it.each(['embassy', 'aspatal', 'बिर अस्पताल', 'dhulikh'])('leaves "%s" as typed', async (text) => {
-    const { totalCount, corrections } = await search(text);
-
-    expect(totalCount).toBeGreaterThan(0);
-    expect(corrections).toEqual([]);
-  });
-
-  it.each(['pharmacy', 'restaurant', 'hotel', 'school', 'snake'])(
-    'finds nothing for "%s", which the directory lacks',
-    async (text) => {
-      expect(await findIds(text)).toEqual([]);
-    },
-  );
-
-  it.each(['police dolpa', 'police dolpaa', 'डोल्पा प्रहरी'])(
-    'does not offer the police of Rolpa for "%s"',
-    async (text) => {
-      expect(await findIds(text)).toEqual([]);
-    },
-  );
-
-  it('makes the same correction when the filter hides every match', async () => {
-    const unfiltered = await search('dhluikhel hospital');
-
-    expect(await search('dhluikhel hospital', KASKI)).toEqual({
-      contacts: [],
-      totalCount: 0,
-      corrections: unfiltered.corrections,
-    });
   });
 });
 
