@@ -1,6 +1,7 @@
 import type { AreaLevel } from '../directory/types';
 import type { SqlExecutor } from '../storage/database';
 import { buildPhraseKey } from './buildSearchKeys';
+import { removeStopWords } from './parseQuery';
 import { isNumber, splitWords } from './splitWords';
 import { buildTermList } from './terms';
 import { updateVocabulary } from './vocabulary';
@@ -90,7 +91,11 @@ function listPhrases(
   label: Label,
 ): { key: string; phrase: string; id: string; isLocality: boolean }[] {
   const toPhrase = (text: string): string => splitWords(text).join(' ');
-  const ownPhrases = [...label.names, ...label.aliases].map(toPhrase);
+  // "प्रदेश नं. ५" is also typed without its "नं.".
+  const shortAliases = label.aliases
+    .filter((alias) => !isUnnumbered(alias))
+    .map((alias) => removeStopWords(splitWords(alias)).join(' '));
+  const ownPhrases = [...label.names, ...label.aliases, ...shortAliases].map(toPhrase);
   return [...new Set([...ownPhrases, ...label.localities.map(toPhrase)])]
     .filter((phrase) => phrase !== '')
     .map((phrase) => ({

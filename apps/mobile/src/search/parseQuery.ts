@@ -17,9 +17,9 @@ export type ParsedQuery = {
 /** Words that people put around what they look for. A contact need not contain them. */
 const STOP_WORDS = new Set(
   splitWords(`
-    a an and at call contact find for in me my near nearby nearest no num number numbers of phone
-    please the to st nd rd th ko ka ki ma najik najikko nambar
-    को का की मा र नजिक नजिकको नजिकैको नं न नम्बर फोन सम्पर्क`),
+    a an and at call contact find for i in list me my near nearby nearest need no num number numbers
+    of phone please the to st nd rd th ko ka ki ma bhayeko najik najikko nambar
+    को का की मा र भएको नजिक नजिकको नजिकैको नं न नम्बर फोन सम्पर्क`),
 );
 
 /** Digits with the separators that phone numbers are written with. */

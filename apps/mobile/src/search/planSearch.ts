@@ -1,6 +1,6 @@
 import { findAreaTypes } from './areaTypeWords';
 import type { Familiarity } from './assessWords';
-import { buildWordKey } from './buildSearchKeys';
+import { buildSearchKeys, buildWordKey } from './buildSearchKeys';
 import { covers, type LabelMatch } from './findLabels';
 import { isStopWord, type ParsedQuery } from './parseQuery';
 import { isNumber } from './splitWords';
@@ -23,6 +23,9 @@ export type SearchPlan = ParsedQuery & {
 
 /** A word that a contact must match, and its position in the query. */
 type Token = { index: number; word: string; patterns: TermPattern[] };
+
+/** Words that are true of most contacts, whether or not their names say so. */
+const GENERIC_KEYS = buildSearchKeys('office कार्यालय अफिस service सेवा nepal');
 
 /** The readings of `query`, best first. The first one that matches any contact is used. */
 export function planSearch(
@@ -68,10 +71,9 @@ function planWords(
 
   const plans = planTokens(basePlan, tokens);
   // "Kaski district hospital" means the hospitals of Kaski, unless a contact has that very name.
-  const bareTokens = removeAreaTypeWords(tokens, labels);
-  return bareTokens.length < tokens.length
-    ? [...plans, ...planTokens(basePlan, bareTokens)]
-    : plans;
+  const bareTokens = removeGenericWords(tokens, labels);
+  if (bareTokens.length === 0 || bareTokens.length === tokens.length) return plans;
+  return [...plans, ...planTokens(basePlan, bareTokens)];
 }
 
 function planTokens(basePlan: SearchPlan, tokens: Token[]): SearchPlan[] {
@@ -129,15 +131,15 @@ function narrowToArea(token: Token, areas: LabelMatch[]): TermPattern[] {
   return isExactName && wholePatterns.length > 0 ? wholePatterns : token.patterns;
 }
 
-/** Removes the words that follow an area's name and say what kind of area it is. */
-function removeAreaTypeWords(tokens: Token[], labels: LabelMatch[]): Token[] {
+/** Removes `GENERIC_KEYS`, and the words after an area's name that say what kind of area it is. */
+function removeGenericWords(tokens: Token[], labels: LabelMatch[]): Token[] {
   const indexesAfterArea = new Set(
     labels.filter((label) => label.kind !== 'category').map((label) => label.end),
   );
   return tokens.filter(({ index, word }) => {
     const isTypeWord = indexesAfterArea.has(index) && findAreaTypes(word).length > 0;
     if (isTypeWord) indexesAfterArea.add(index + 1);
-    return !isTypeWord;
+    return !isTypeWord && !GENERIC_KEYS.includes(buildWordKey(word));
   });
 }
 

@@ -52,6 +52,7 @@ describe('categories', () => {
     ['damkal', '101'],
     ['आगो', '101'],
     ['ambulence', '102'],
+    ['i need an ambulance', '102'],
   ])('puts the national number first for "%s"', async (text, expectedPhone) => {
     expect((await search(text)).contacts[0].primaryPhone).toBe(expectedPhone);
   });
@@ -77,6 +78,12 @@ describe('categories', () => {
     expect(await findIds(text)).toEqual(await listIds({ ...KASKI, categoryId: 'hospital' }));
   });
 
+  it('drops a generic word that no name in the category has', async () => {
+    expect(await findIds('electricity office kaski')).toEqual(
+      await listIds({ ...KASKI, categoryId: 'electricity' }),
+    );
+  });
+
   it('keeps traffic police apart from police', async () => {
     expect(await findIds('traffic police')).toEqual(
       await listIds({ categoryId: 'traffic_police' }),
@@ -99,11 +106,14 @@ describe('areas', () => {
     );
   });
 
-  it('finds a province by its number', async () => {
-    expect(await findIds('province 5 hospital')).toEqual(
-      await listIds({ provinceId: '5', categoryId: 'hospital' }),
-    );
-  });
+  it.each(['province 5 hospital', 'pradesh 5 hospital'])(
+    'finds the province in "%s"',
+    async (text) => {
+      expect(await findIds(text)).toEqual(
+        await listIds({ provinceId: '5', categoryId: 'hospital' }),
+      );
+    },
+  );
 
   it('does not read the exact name of an area as the start of another', async () => {
     expect(await findIds('hospital bara')).toEqual(
