@@ -55,8 +55,7 @@ function listSpans(words: string[]): Span[] {
     for (let end = start + 1; end <= lastEnd; end++) {
       const spanWords = words.slice(start, end);
       const key = buildPhraseKey(spanWords);
-      // Folding can swallow a short word, but "koshi h" is not a spelling of Koshi.
-      if (end > start + 1 && key === buildPhraseKey(spanWords.slice(0, -1))) continue;
+      if (hasSilentEnd(spanWords, key)) continue;
       const isOpen = end === words.length && key.length >= MIN_PARTIAL_KEY_LENGTH;
       spans.push({
         start,
@@ -68,6 +67,12 @@ function listSpans(words: string[]): Span[] {
     }
   }
   return spans;
+}
+
+/** Folding can swallow a short first or last word, but "asha aspatal" is more than "aspatal". */
+function hasSilentEnd(words: string[], key: string): boolean {
+  if (words.length === 1) return false;
+  return [words.slice(1), words.slice(0, -1)].some((rest) => buildPhraseKey(rest) === key);
 }
 
 function getQuality(span: Span, row: PhraseRow): LabelMatch['quality'] | null {

@@ -38,6 +38,10 @@ describe('names', () => {
     );
   });
 
+  it('keeps a short word that sounds like the start of the next', async () => {
+    expect(await findFirstName('asha aspatal')).toBe('Asha Hospital');
+  });
+
   it('requires every word', async () => {
     expect(await findIds('bir hospital kaski')).toEqual([]);
   });
