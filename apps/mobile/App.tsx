@@ -17,6 +17,7 @@ import { ToastProvider } from './src/context/ToastContext';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import type { Services } from './src/platform/services';
 import { FailureScreen } from './src/screens/start/FailureScreen';
+import { OpeningScreen } from './src/screens/start/OpeningScreen';
 
 type Props = { services: Services };
 
@@ -49,7 +50,7 @@ export function App({ services }: Props): ReactElement {
 function GuardedApp(): ReactElement {
   return (
     <ErrorBoundary FallbackComponent={FailureScreen}>
-      <DirectoryProvider>
+      <DirectoryProvider fallback={<OpeningScreen />}>
         <SyncProvider>
           <PersonalProvider>
             <RootNavigator />

@@ -89,6 +89,7 @@ function createTextStyle(fontFamily: string, fontSize: number): TextStyle {
 }
 
 export const textStyles = {
+  hero: createTextStyle(fonts.extraBold, 54),
   display: createTextStyle(fonts.extraBold, 36),
   title: createTextStyle(fonts.extraBold, 22),
   section: createTextStyle(fonts.extraBold, 19),

@@ -8,7 +8,6 @@ import {
 import { useErrorBoundary } from 'react-error-boundary';
 
 import { withTimeout } from '../async/withTimeout';
-import { LaunchView } from '../components/LaunchView';
 import { openDirectory } from '../directory/openDirectory';
 import type { Database } from '../storage/database';
 import { StorageError } from '../storage/StorageError';
@@ -19,7 +18,12 @@ const OPEN_TIMEOUT_MS = 10_000;
 
 export const DirectoryContext = createContext<Database | null>(null);
 
-export function DirectoryProvider({ children }: PropsWithChildren): ReactElement {
+type Props = PropsWithChildren<{
+  /** Shown until the directory is open. */
+  fallback: ReactElement;
+}>;
+
+export function DirectoryProvider({ fallback, children }: Props): ReactElement {
   const { databases } = useServices();
   const { showBoundary } = useErrorBoundary();
   const [database, setDatabase] = useState<Database | null>(null);
@@ -33,7 +37,7 @@ export function DirectoryProvider({ children }: PropsWithChildren): ReactElement
     return () => void Promise.allSettled([opening.then((opened) => opened.close())]);
   }, [databases, showBoundary]);
 
-  if (!database) return <LaunchView />;
+  if (!database) return fallback;
   return <DirectoryContext value={database}>{children}</DirectoryContext>;
 }
 

@@ -32,6 +32,12 @@ export function selectEmergencyNumbers(nationalContacts: ContactSummary[]): Emer
   });
 }
 
+/** Whether `contacts` is empty, or leads with a local police, fire or ambulance number. */
+export function lacksNationalNumber(contacts: ContactSummary[]): boolean {
+  const first = contacts.at(0);
+  return !first || (isEmergencyCategory(first.category.id) && first.province !== null);
+}
+
 /** The national number to offer in place of a contact of `categoryId`. */
 export function findFallbackNumber(
   numbers: EmergencyNumber[],

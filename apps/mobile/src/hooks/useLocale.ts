@@ -13,6 +13,8 @@ type Locale = {
   getOtherName: (entity: BilingualName) => string | undefined;
   /** The names that are present, joined by commas. */
   joinNames: (...entities: (BilingualName | null | undefined)[]) => string;
+  /** A copy of `items` in the alphabetical order of the names that the user sees. */
+  sortByName: <Item>(items: Item[], getEntity: (item: Item) => BilingualName) => Item[];
   formatNumber: (value: number) => string;
   formatDate: (date: Date) => string;
 };
@@ -32,6 +34,11 @@ export function useLocale(): Locale {
     },
     joinNames: (...entities) =>
       entities.flatMap((entity) => (entity ? getName(entity) : [])).join(', '),
+    // Devanagari's code points are in alphabetical order, and `localeCompare` is slow on Hermes.
+    sortByName: (items, getEntity) =>
+      [...items].sort((first, second) =>
+        getName(getEntity(first)) < getName(getEntity(second)) ? -1 : 1,
+      ),
     formatNumber: (value) => formatNumber(value, language),
     formatDate: (date) => formatDate(date, language),
   };

@@ -71,10 +71,10 @@ export const en = {
     in: { palika: 'in {{name}}', district: 'in {{name}} district' },
     nationalNumber: '{{name}}, national number',
     missing: {
-      police: 'No local police number to offer',
-      hospital: 'No local hospital to offer',
-      ambulance: 'No local ambulance to offer',
-      fire: 'No local fire number to offer',
+      police: 'No current local police number',
+      hospital: 'No current local hospital number',
+      ambulance: 'No current local ambulance number',
+      fire: 'No current local fire number',
     },
     palikaType: {
       metropolitan_one: 'Metropolitan city',
@@ -183,8 +183,8 @@ export const en = {
     status: { verified: 'Verified', unverified: 'Unverified', outdated: 'Outdated' },
     warning: {
       unverified: 'These details are not verified.',
-      outdated: 'These details are old and may no longer work.',
-      stale: 'These details were last checked over a year ago.',
+      outdated: 'These details may be out of date.',
+      stale: 'Last checked over a year ago.',
     },
     callFirst: 'If it is urgent, call {{name}} {{phone}} first',
     noPhoneTitle: 'No phone number listed',

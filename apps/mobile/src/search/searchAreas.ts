@@ -1,6 +1,6 @@
 import { toArea } from '../directory/areas';
 import type { SqlCondition } from '../directory/contactSql';
-import type { Area, AreaLevel, AreaPath } from '../directory/types';
+import type { Area, AreaLevel, AreaPath, NamedEntity } from '../directory/types';
 import type { SqlExecutor } from '../storage/database';
 import { findAreaTypes, findAreaTypesByPrefix, type AreaType } from './areaTypeWords';
 import { assessWords } from './assessWords';
@@ -15,6 +15,8 @@ export type AreaRequest = { text: string; levels: AreaLevel[]; within: Area };
 
 export type AreaMatch = {
   level: AreaLevel;
+  /** The row of `path` at `level`. */
+  entity: NamedEntity;
   area: Area;
   path: AreaPath;
   /** The village or town that matched, when the palika's own name did not. */
@@ -129,7 +131,7 @@ function scoreWord(word: string): SqlCondition {
       ...buildCases('own.locality_terms', 1),
       buildParentCase(
         'district',
-        patterns.slice(0, 1).filter((p) => !p.isPrefix),
+        patterns.slice(0, 1).filter((pattern) => !pattern.isPrefix),
         DISTRICT_POINTS,
       ),
       buildParentCase('district', patterns, CONTEXT_POINTS),
@@ -164,7 +166,14 @@ function toAreaMatch(row: AreaRow, substrings: string[]): AreaMatch {
     district: row.level === 'province' ? undefined : district,
     palika: row.level === 'palika' ? palika : undefined,
   };
-  return { level: row.level, area: toArea(path), path, locality: findLocality(row, substrings) };
+  const entity = path.palika ?? path.district ?? path.province;
+  return {
+    level: row.level,
+    entity,
+    area: toArea(path),
+    path,
+    locality: findLocality(row, substrings),
+  };
 }
 
 /** The locality that has the closest of the typed words' `substrings`, unless the name has one. */

@@ -6,12 +6,19 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLayout } from '../../hooks/useLayout';
 import { useLocale } from '../../hooks/useLocale';
 import { spellDigits, toDialString, type Callee } from '../../phone/phoneNumber';
+import type { TextVariant } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { PromptSheet } from '../ui/PromptSheet';
 
 type Props = { callee: Callee; onClose: () => void };
+
+/** The largest text that keeps `phone` on one line of a small screen. */
+function getNumberVariant(phone: string, isLargeText: boolean): TextVariant {
+  if (phone.length <= 4) return isLargeText ? 'display' : 'hero';
+  return isLargeText || phone.length > 12 ? 'title' : 'display';
+}
 
 export function CannotCallSheet({ callee, onClose }: Props): ReactElement {
   const { t } = useLocale();
@@ -30,7 +37,7 @@ export function CannotCallSheet({ callee, onClose }: Props): ReactElement {
       onClose={onClose}
     >
       <AppText
-        variant={isLargeText ? 'title' : 'display'}
+        variant={getNumberVariant(callee.phone, isLargeText)}
         accessibilityLabel={spellDigits(callee.phone)}
         selectable
         isCentered

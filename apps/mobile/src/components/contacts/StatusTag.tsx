@@ -7,7 +7,7 @@ import { Tag } from '../ui/Tag';
 const STATUS_STYLES = {
   verified: { tone: 'green', icon: 'check-circle' },
   unverified: { tone: 'amber', icon: 'help-circle' },
-  outdated: { tone: 'red', icon: 'clock-alert' },
+  outdated: { tone: 'red', icon: 'history' },
 } as const;
 
 type Props = { status: VerificationStatus };

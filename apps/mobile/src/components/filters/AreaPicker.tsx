@@ -29,50 +29,50 @@ export function AreaPicker({
   onSelect,
   ...sheetProps
 }: Props): ReactElement {
-  const { t, getName, getOtherName, joinNames } = useLocale();
+  const { t, getName, getOtherName, joinNames, sortByName } = useLocale();
   const [text, setText] = useState('');
+  const isListing = text.trim() === '';
   const matches = useAreaMatches(
-    text.trim() ? { text, levels, within: {} } : { text: '', levels: levels.slice(0, 1), within },
+    isListing ? { text: '', levels: levels.slice(0, 1), within } : { text, levels, within: {} },
   );
 
-  function describeMatch({ level, path, locality }: AreaMatch): string | undefined {
-    const entity = path[level];
+  function describeMatch({ level, path, locality, entity }: AreaMatch): string {
     const parentName = joinNames(
       level === 'palika' ? path.district : null,
       level === 'district' ? path.province : null,
     );
-    const detail = locality
-      ? t('area.includesLocality', { locality })
-      : entity && getOtherName(entity);
+    const detail = locality ? t('area.includesLocality', { locality }) : getOtherName(entity);
     return [parentName, detail].filter(Boolean).join(' · ');
   }
 
-  function toOption(match: AreaMatch): PickerOption[] {
-    const { level, area, path } = match;
-    const entity = path[level];
-    if (!entity) return [];
+  function toOption(match: AreaMatch): PickerOption {
+    const { level, area, path, entity } = match;
     const badge = AREA_BADGES[path.palika?.type ?? (path.district ? 'district' : 'province')];
+    return {
+      key: entity.id,
+      leading: <IconBadge {...badge} size={40} />,
+      title:
+        level === 'district' && levels.length > 1
+          ? t('area.districtName', { name: getName(entity) })
+          : getName(entity),
+      subtitle: describeMatch(match),
+      isSelected: isInsideArea(selectedArea, area),
+      onSelect: () => onSelect(area),
+    };
+  }
+
+  function orderMatches(unordered: AreaMatch[]): AreaMatch[] {
+    if (isListing) {
+      // Provinces keep their official order.
+      return levels[0] === 'province' ? unordered : sortByName(unordered, ({ entity }) => entity);
+    }
     return [
-      {
-        key: entity.id,
-        leading: <IconBadge {...badge} size={40} />,
-        title:
-          level === 'district' && levels.length > 1
-            ? t('area.districtName', { name: getName(entity) })
-            : getName(entity),
-        subtitle: describeMatch(match),
-        isSelected: isInsideArea(selectedArea, area),
-        onSelect: () => onSelect(area),
-      },
+      ...unordered.filter(({ area }) => isInsideArea(area, within)),
+      ...unordered.filter(({ area }) => !isInsideArea(area, within)),
     ];
   }
 
-  const options =
-    matches &&
-    [
-      ...matches.filter(({ area }) => isInsideArea(area, within)),
-      ...matches.filter(({ area }) => !isInsideArea(area, within)),
-    ].flatMap(toOption);
+  const options = matches && orderMatches(matches).map(toOption);
 
   return <PickerSheet {...sheetProps} text={text} onChangeText={setText} options={options} />;
 }

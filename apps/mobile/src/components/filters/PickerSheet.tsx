@@ -52,6 +52,8 @@ export function PickerSheet({
         <SearchField label={searchLabel} value={text} onChangeText={onChangeText} />
       </View>
       <FlatList
+        // The key returns the list to its top when the text changes.
+        key={text}
         data={options}
         renderItem={({ item }) => <OptionRow option={item} />}
         ListHeaderComponent={

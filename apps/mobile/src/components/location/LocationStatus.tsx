@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useExternalApps } from '../../hooks/useExternalApps';
+import { useLayout } from '../../hooks/useLayout';
 import { useLocale } from '../../hooks/useLocale';
 import type { Locator } from '../../hooks/useLocator';
 import { colors, radii } from '../../theme';
@@ -77,10 +78,11 @@ export function LocationStatus({ locator }: Props): ReactElement | null {
 
 function LocatingRow({ onCancel }: { onCancel: () => void }): ReactElement {
   const { t } = useLocale();
+  const { isLargeText } = useLayout();
   useAnnouncement(t('location.locating'));
   return (
     <View role="status" style={styles.locating}>
-      <ActivityIndicator color={colors.primary} aria-hidden />
+      {!isLargeText && <ActivityIndicator color={colors.primary} aria-hidden />}
       <AppText variant="bodyStrong" style={styles.locatingText}>
         {t('location.locating')}
       </AppText>
@@ -95,6 +97,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     columnGap: 10,
     paddingHorizontal: 14,
     borderRadius: radii.button,

@@ -12,6 +12,7 @@ import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { TextButton } from '../ui/TextButton';
+import { Title } from '../ui/Title';
 
 /** Five decimal places of a degree are about one metre. */
 const COORDINATE_DECIMALS = 5;
@@ -20,10 +21,13 @@ type Props = { area: Area; position: Position; onClose: () => void };
 
 /** Where the user is, to read out on an emergency call. */
 export function OperatorCard({ area, position, onClose }: Props): ReactElement {
-  const { t, joinNames } = useLocale();
+  const { t, getName, joinNames } = useLocale();
   const { copyText } = useExternalApps();
   const path = useResolvedFilter(area);
-  const areaName = joinNames(path?.palika, path?.district ?? path?.province);
+  const widerName = path?.district
+    ? t('area.districtName', { name: getName(path.district) })
+    : joinNames(path?.province);
+  const areaName = [joinNames(path?.palika), widerName].filter(Boolean).join(', ');
   const coordinates = [position.latitude, position.longitude]
     .map((degrees) => degrees.toFixed(COORDINATE_DECIMALS))
     .join(', ');
@@ -48,7 +52,7 @@ export function OperatorCard({ area, position, onClose }: Props): ReactElement {
           />
         </View>
       </View>
-      {areaName ? <AppText variant="title">{areaName}</AppText> : null}
+      {areaName ? <Title>{areaName}</Title> : null}
       <AppText variant="rowTitle" selectable>
         {coordinates}
       </AppText>

@@ -6,6 +6,8 @@ import { useLayout } from '../../hooks/useLayout';
 import { colors, radii, spacing, tones, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { IconBadge } from './IconBadge';
+import { Title } from './Title';
 
 type Props = { icon: IconName; tone?: Tone; title: string; message: string; children?: ReactNode };
 
@@ -28,9 +30,8 @@ export function EmptyState({
           <Icon name={icon} size={50} color={foreground} />
         </View>
       )}
-      <AppText role="heading" variant={isLargeText ? 'button' : 'title'} isCentered>
-        {title}
-      </AppText>
+      {!isLargeText && isShort && <IconBadge icon={icon} tone={tone} size={52} />}
+      <Title isCentered>{title}</Title>
       <AppText color={colors.textSecondary} isCentered>
         {message}
       </AppText>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useLayout } from '../../hooks/useLayout';
 import { useLocale } from '../../hooks/useLocale';
 import { colors, radii, type Tone } from '../../theme';
 import { AppText } from './AppText';
@@ -27,17 +28,21 @@ export function LinkRow({
   onPress,
 }: Props): ReactElement {
   const { t, formatNumber } = useLocale();
-  const hasCount = contactCount !== undefined;
-  const label = hasCount ? `${title}, ${t('common.contactCount', { count: contactCount })}` : title;
+  const { isLargeText } = useLayout();
+  const countText =
+    contactCount === undefined ? undefined : t('common.contactCount', { count: contactCount });
+  const label = countText ? `${title}, ${countText}` : title;
   return (
     <Touchable label={label} accessibilityHint={subtitle} onPress={onPress} style={rowStyles.row}>
       <RowContent
         leading={<IconBadge icon={icon} tone={tone} size={40} />}
         title={title}
         subtitle={subtitle}
-      />
+      >
+        {isLargeText && countText && <AppText variant="captionStrong">{countText}</AppText>}
+      </RowContent>
       <View style={styles.trailing}>
-        {hasCount && (
+        {!isLargeText && contactCount !== undefined && (
           <View style={styles.count}>
             <AppText variant="captionStrong">{formatNumber(contactCount)}</AppText>
           </View>

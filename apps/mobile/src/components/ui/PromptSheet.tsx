@@ -8,6 +8,7 @@ import { Button } from './Button';
 import type { IconName } from './Icon';
 import { IconBadge } from './IconBadge';
 import { Sheet } from './Sheet';
+import { Title } from './Title';
 
 type Props = {
   icon: IconName;
@@ -35,9 +36,7 @@ export function PromptSheet({
       <ScrollView contentContainerStyle={styles.content}>
         <View style={styles.heading}>
           {!isLargeText && <IconBadge icon={icon} tone={tone} size={60} />}
-          <AppText role="heading" variant={isLargeText ? 'button' : 'title'} isCentered>
-            {title}
-          </AppText>
+          <Title isCentered>{title}</Title>
           {message ? (
             <AppText color={colors.textSecondary} isCentered>
               {message}

@@ -33,11 +33,21 @@ export function Screen({ header, footer, children }: Props): ReactElement {
   );
 }
 
-type ContentProps = { children: ReactNode; ref?: Ref<ScrollView> };
+type ContentProps = {
+  children: ReactNode;
+  /** Content without a control takes the focus itself, so that a keyboard can scroll it. */
+  hasOnlyText?: boolean;
+  ref?: Ref<ScrollView>;
+};
 
-export function ScrollContent({ children, ref }: ContentProps): ReactElement {
+export function ScrollContent({ children, hasOnlyText, ref }: ContentProps): ReactElement {
   return (
-    <ScrollView ref={ref} keyboardShouldPersistTaps="handled" contentContainerStyle={contentStyle}>
+    <ScrollView
+      ref={ref}
+      tabIndex={hasOnlyText ? 0 : undefined}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={contentStyle}
+    >
       {children}
     </ScrollView>
   );

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
+import { useLayout } from '../../hooks/useLayout';
 import { useLocale } from '../../hooks/useLocale';
 import { colors, MIN_TARGET_SIZE, radii } from '../../theme';
 import { Icon } from './Icon';
@@ -16,13 +17,14 @@ type Props = {
 
 export function SearchField({ label, value, onChangeText, autoFocus }: Props): ReactElement {
   const { t } = useLocale();
+  const { isLargeText } = useLayout();
   return (
     <View style={styles.field}>
       <Icon name="magnify" color={colors.primary} />
       <TextInput
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={isLargeText ? t('search.shortLabel') : label}
         placeholderTextColor={colors.textSecondary}
         value={value}
         onChangeText={onChangeText}

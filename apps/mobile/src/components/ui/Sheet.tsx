@@ -34,6 +34,7 @@ export function Sheet({ title, onClose, isTall, children }: Props): ReactElement
   return (
     <Modal
       transparent
+      animationType={isMotionReduced ? 'none' : 'fade'}
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}

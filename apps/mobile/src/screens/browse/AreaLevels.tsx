@@ -50,6 +50,7 @@ export function ProvinceLevel({ onOpen }: Pick<Props, 'onOpen'>): ReactElement |
 }
 
 export function DistrictLevel({ parent, area, onOpen }: Props): ReactElement | null {
+  const { sortByName } = useLocale();
   const districts = useDistricts(parent.id);
   if (!districts) return null;
   return (
@@ -63,7 +64,7 @@ export function DistrictLevel({ parent, area, onOpen }: Props): ReactElement | n
       />
       <AreaGroup
         level="district"
-        entities={districts}
+        entities={sortByName(districts, (district) => district)}
         onSelect={(districtId) => onOpen({ filter: { ...area, districtId } })}
       />
     </>
@@ -71,7 +72,7 @@ export function DistrictLevel({ parent, area, onOpen }: Props): ReactElement | n
 }
 
 export function PalikaLevel({ parent, area, onOpen }: Props): ReactElement | null {
-  const { t, getName, getOtherName } = useLocale();
+  const { t, getName, getOtherName, sortByName } = useLocale();
   const palikas = usePalikas(parent.id);
   if (!palikas) return null;
   const groups = PALIKA_TYPES.map((type) => ({
@@ -91,7 +92,7 @@ export function PalikaLevel({ parent, area, onOpen }: Props): ReactElement | nul
         <Fragment key={type}>
           <GroupLabel title={t(`area.palikaType.${type}`, { count: members.length })} />
           <RowGroup>
-            {members.map((palika) => (
+            {sortByName(members, (palika) => palika).map((palika) => (
               <LinkRow
                 key={palika.id}
                 {...AREA_BADGES[type]}

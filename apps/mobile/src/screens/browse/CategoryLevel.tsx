@@ -5,11 +5,14 @@ import { StyleSheet } from 'react-native';
 import { CategoryGrid } from '../../components/contacts/CategoryGrid';
 import { AppText } from '../../components/ui/AppText';
 import { Ridge } from '../../components/ui/Ridge';
+import { Title } from '../../components/ui/Title';
 import { useCategories, type ResolvedFilter } from '../../hooks/directoryQueries';
 import { useLocale } from '../../hooks/useLocale';
 import type { BrowseParams } from '../../navigation/routes';
 import { colors, gradients, radii } from '../../theme';
 import { MissingCategories } from './MissingCategories';
+
+const NO_BREAK_SPACE = '\u00a0';
 
 type Props = { resolved: ResolvedFilter; areaName: string; onOpen: (params: BrowseParams) => void };
 
@@ -27,6 +30,7 @@ export function CategoryLevel({ resolved, areaName, onOpen }: Props): ReactEleme
   }
 
   const contactCount = categories.reduce((count, category) => count + category.contactCount, 0);
+  const countText = t('common.contactCount', { count: contactCount });
   return (
     <>
       <LinearGradient
@@ -36,11 +40,9 @@ export function CategoryLevel({ resolved, areaName, onOpen }: Props): ReactEleme
         style={styles.hero}
       >
         <Ridge peakColor={colors.textOnColor} hillColor={colors.textOnColor} style={styles.ridge} />
-        <AppText variant="title" color={colors.textOnColor}>
-          {areaName}
-        </AppText>
+        <Title color={colors.textOnColor}>{areaName}</Title>
         <AppText color={colors.textOnColor}>
-          {describeArea()} · {t('common.contactCount', { count: contactCount })}
+          {describeArea()} · {countText.replace(' ', NO_BREAK_SPACE)}
         </AppText>
       </LinearGradient>
       <CategoryGrid

@@ -8,6 +8,7 @@ import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Header } from '../../components/ui/Header';
 import { Screen } from '../../components/ui/Screen';
+import { lacksNationalNumber } from '../../directory/emergencyNumbers';
 import { widenFilterArea } from '../../directory/filters';
 import type { ContactFilter } from '../../directory/types';
 import type { ResolvedFilter } from '../../hooks/directoryQueries';
@@ -35,7 +36,10 @@ export function ContactLevel({
   const search = useContactSearch('', filter);
   const isEmpty = search?.totalCount === 0;
   return (
-    <Screen header={<Header title={title} />} footer={isEmpty && <UrgentStrip />}>
+    <Screen
+      header={<Header title={title} />}
+      footer={search && lacksNationalNumber(search.contacts) && <UrgentStrip />}
+    >
       <ContactList
         contacts={search?.contacts ?? []}
         scrollResetKey={JSON.stringify(filter)}

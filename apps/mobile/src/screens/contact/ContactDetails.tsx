@@ -10,6 +10,7 @@ import { RowGroup } from '../../components/ui/Card';
 import { Header } from '../../components/ui/Header';
 import { IconButton } from '../../components/ui/IconButton';
 import { Screen, ScrollContent } from '../../components/ui/Screen';
+import { Title } from '../../components/ui/Title';
 import type { ContactDetail } from '../../directory/types';
 import { useCallAction } from '../../hooks/useCallAction';
 import { useExternalApps } from '../../hooks/useExternalApps';
@@ -79,9 +80,7 @@ export function ContactDetails({ contact }: Props): ReactElement {
         <View style={styles.heading}>
           {!isLargeText && <CategoryBadge category={contact.category} size={64} />}
           <View style={styles.headingText}>
-            <AppText role="heading" variant={isLargeText ? 'button' : 'title'} selectable>
-              {name}
-            </AppText>
+            <Title selectable>{name}</Title>
             {otherName ? <AppText color={colors.textSecondary}>{otherName}</AppText> : null}
             <AppText variant="caption" color={colors.textSecondary}>
               {getName(contact.category)} · {areaName}

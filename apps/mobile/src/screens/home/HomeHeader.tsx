@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Logo } from '../../components/Logo';
-import { AppText } from '../../components/ui/AppText';
 import { Chip } from '../../components/ui/Chip';
 import { IconButton } from '../../components/ui/IconButton';
+import { Title } from '../../components/ui/Title';
 import { useSettings } from '../../context/SettingsContext';
 import { useLayout } from '../../hooks/useLayout';
 import { useLocale } from '../../hooks/useLocale';
@@ -22,9 +22,7 @@ export function HomeHeader(): ReactElement {
     <View style={styles.header}>
       <View style={styles.brand}>
         {!isLargeText && <Logo size={34} />}
-        <AppText role="heading" variant={isLargeText ? 'button' : 'title'}>
-          {t('common.appName')}
-        </AppText>
+        <Title>{t('common.appName')}</Title>
       </View>
       <Chip
         title={LANGUAGE_NAMES[otherLanguage]}

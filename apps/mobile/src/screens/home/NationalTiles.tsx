@@ -119,7 +119,7 @@ function SmallTile({ name, phone, category }: TileProps): ReactElement {
         <CategoryBadge category={category} size={30} />
         <AppText variant="section">{phone}</AppText>
       </View>
-      <AppText variant="caption" color={colors.textSecondary}>
+      <AppText variant="caption" color={colors.textSecondary} style={styles.smallName}>
         {name}
       </AppText>
     </Touchable>
@@ -151,11 +151,12 @@ const styles = StyleSheet.create({
   smallTile: {
     flexGrow: 1,
     gap: 3,
-    paddingLeft: 9,
-    paddingRight: 2,
+    paddingLeft: 8,
+    paddingRight: 1,
     paddingTop: 9,
     paddingBottom: 6,
     borderRadius: radii.tile,
   },
+  smallName: { letterSpacing: -0.4 },
   smallNumberRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },
 });

@@ -39,15 +39,16 @@ export function YourAreaSection({ scrollIntoView }: Props): ReactElement | null 
     locator.locate();
   }
 
+  /** A lookup's result makes the section grow, often below the fold. */
+  function revealLookup(): void {
+    if (locator.state.status !== 'idle') scrollIntoView();
+  }
+
   const locateButton = (
     <Button variant="tonal" icon="crosshairs-gps" title={t('location.use')} onPress={locate} />
   );
   return (
-    // A lookup's result makes the section grow, often below the fold.
-    <View
-      style={styles.section}
-      onLayout={locator.state.status === 'idle' ? undefined : scrollIntoView}
-    >
+    <View style={styles.section} onLayout={revealLookup}>
       <SectionTitle
         title={t('home.yourArea')}
         action={

@@ -6,12 +6,14 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { Header } from '../../components/ui/Header';
+import { IconButton } from '../../components/ui/IconButton';
 import { PromptSheet } from '../../components/ui/PromptSheet';
 import { Screen } from '../../components/ui/Screen';
 import { TextButton } from '../../components/ui/TextButton';
 import { usePersonalStore } from '../../context/PersonalContext';
 import { useServices } from '../../context/ServicesContext';
 import { usePersonalContacts, usePersonalWrite } from '../../hooks/personalQueries';
+import { useLayout } from '../../hooks/useLayout';
 import { useLocale } from '../../hooks/useLocale';
 import type { ScreenProps } from '../../navigation/routes';
 import {
@@ -28,6 +30,7 @@ export function PersonalContactFormScreen({
   route,
 }: ScreenProps<'PersonalContactForm'>): ReactElement {
   const { t } = useLocale();
+  const { isLargeText } = useLayout();
   const { device } = useServices();
   const store = usePersonalStore();
   const { data: contacts } = usePersonalContacts();
@@ -68,7 +71,14 @@ export function PersonalContactFormScreen({
     deletion.mutate((target) => target.deleteContact(id));
   }
 
-  const deleteButton = (
+  const deleteButton = isLargeText ? (
+    <IconButton
+      icon="trash-can-outline"
+      color={colors.danger}
+      label={t('form.delete')}
+      onPress={askToDelete}
+    />
+  ) : (
     <View style={styles.deleteButton}>
       <TextButton color={colors.danger} title={t('form.delete')} onPress={askToDelete} />
     </View>

@@ -50,7 +50,7 @@ export function PersonalContactRow({ contact, onEdit }: Props): ReactElement {
                 />
               }
               title={name}
-              subtitle={[relation, phone].filter(Boolean).join(' · ')}
+              subtitle={[relation, phone].filter(Boolean).join(isNarrow ? '\n' : ' · ')}
             >
               {note ? (
                 <AppText variant="caption" color={colors.textSecondary}>

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { ContactList } from '../../components/contacts/ContactList';
 import { UrgentStrip } from '../../components/contacts/UrgentStrip';
@@ -7,6 +8,7 @@ import { BackButton } from '../../components/ui/Header';
 import { Screen } from '../../components/ui/Screen';
 import { SearchField } from '../../components/ui/SearchField';
 import { useSettings } from '../../context/SettingsContext';
+import { lacksNationalNumber } from '../../directory/emergencyNumbers';
 import { hasFilter, setFilterArea } from '../../directory/filters';
 import type { ContactFilter } from '../../directory/types';
 import { useResolvedFilter, type ResolvedFilter } from '../../hooks/directoryQueries';
@@ -31,7 +33,9 @@ export function SearchScreen(): ReactElement | null {
 
 function SearchView({ resolved }: { resolved: ResolvedFilter }): ReactElement {
   const { t, getName } = useLocale();
-  const { isShort } = useLayout();
+  const { isShort, isLargeText } = useLayout();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const hasRoomForStrip = !isKeyboardVisible || !(isShort || isLargeText);
   const { updateSettings } = useSettings();
   const { filter } = resolved;
   const [text, setText] = useState('');
@@ -53,6 +57,7 @@ function SearchView({ resolved }: { resolved: ResolvedFilter }): ReactElement {
 
   const hasNoResults = search?.totalCount === 0;
   const showsShortcuts = search?.text === '' && !filter.categoryId;
+  const needsUrgentStrip = search && !showsShortcuts && lacksNationalNumber(search.contacts);
 
   function renderEmptyView(): ReactElement | null {
     if (!search) return null;
@@ -60,12 +65,7 @@ function SearchView({ resolved }: { resolved: ResolvedFilter }): ReactElement {
       return (
         <CategoryShortcuts filter={filter} onSelect={(category) => setText(getName(category))} />
       );
-    return (
-      <>
-        <NoResults unfilteredCount={search.unfilteredCount} onClearFilters={clearFilters} />
-        {isShort && <UrgentStrip />}
-      </>
-    );
+    return <NoResults unfilteredCount={search.unfilteredCount} onClearFilters={clearFilters} />;
   }
 
   return (
@@ -86,8 +86,7 @@ function SearchView({ resolved }: { resolved: ResolvedFilter }): ReactElement {
           <FilterChips resolved={resolved} onChange={changeFilter} />
         </>
       }
-      // On a short screen, a pinned strip and the keyboard would leave no room for the message.
-      footer={hasNoResults && !isShort && <UrgentStrip />}
+      footer={needsUrgentStrip && hasRoomForStrip && <UrgentStrip />}
     >
       <ContactList
         contacts={search && !showsShortcuts ? search.contacts : []}

@@ -27,7 +27,7 @@ export function DocumentScreen({ route }: ScreenProps<'Document'>): ReactElement
       header={<Header title={title} />}
       footer={documentId === 'disclaimer' && <UrgentStrip />}
     >
-      <ScrollContent>
+      <ScrollContent hasOnlyText>
         <DocumentSummary icon={DOCUMENT_ICONS[documentId]} text={summary} />
         {documentId === 'about' && <Versions />}
         {sections.map((section) => (

@@ -59,7 +59,7 @@ export function NoticeScreen(): ReactElement {
         />
         <LinearGradient
           colors={[colors.primaryMint, colors.background]}
-          end={{ x: 0.5, y: 0.4 }}
+          locations={[0, 0.4]}
           style={styles.content}
         >
           {isCompact && <LanguageSwitch />}
