@@ -17,6 +17,8 @@ async function loadSqlite(): Promise<Sqlite3Static> {
   const sqliteModule = (await import(/* @metro-ignore */ SQLITE_MODULE_URL)) as {
     default: () => Promise<Sqlite3Static>;
   };
+  // The module warns that its OPFS storage is unavailable, which the preview does not use.
+  Object.assign(globalThis, { sqlite3ApiConfig: { warn: console.debug } });
   return sqliteModule.default();
 }
 
