@@ -40,7 +40,6 @@ export default defineConfig({
     command: `expo export --platform web --dev --no-minify && expo serve --port ${PORT}`,
     env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     port: PORT,
-    reuseExistingServer: !process.env.CI,
     timeout: 600_000,
   },
 });

@@ -34,6 +34,11 @@ export const searchStates: States = {
     await app.search('dhluikhel hospital');
     await app.showText(/“dhluikhel”/);
   },
+  async 'search-widened'(app) {
+    await app.launch();
+    await app.search('ghandruk hospital');
+    await app.showText(app.t('search.widened'));
+  },
   async 'search-longest-name'(app) {
     const [contact] = [...REAL_DATASET.contacts].sort(
       (first, second) => second.name.length - first.name.length,

@@ -1,5 +1,11 @@
 import type { SqlExecutor } from '../storage/database';
-import { SUMMARY_COLUMNS, SUMMARY_JOINS, toContactSummary, type SummaryRow } from './contactSql';
+import {
+  LAST_RESORT_PRIORITY,
+  SUMMARY_COLUMNS,
+  SUMMARY_JOINS,
+  toContactSummary,
+  type SummaryRow,
+} from './contactSql';
 import type { Area, ContactSummary } from './types';
 
 export const AREA_CATEGORY_IDS = ['police', 'hospital', 'ambulance', 'fire'] as const;
@@ -7,9 +13,6 @@ export const AREA_CATEGORY_IDS = ['police', 'hospital', 'ambulance', 'fire'] as 
 export type AreaCategoryId = (typeof AREA_CATEGORY_IDS)[number];
 
 export type AreaContact = { contact: ContactSummary; level: 'palika' | 'district' };
-
-/** In every category, this priority marks a contact that is not the one to call first. */
-const LAST_RESORT_PRIORITY = 300;
 
 /** The best contact to call in each category that has one: in the palika, else in its district. */
 export async function findAreaContacts(database: SqlExecutor, area: Area): Promise<AreaContact[]> {

@@ -21,6 +21,9 @@ export type SummaryRow = {
   verificationStatus: VerificationStatus;
 };
 
+/** In every category, this priority marks a contact that is not the one to call first. */
+export const LAST_RESORT_PRIORITY = 300;
+
 /** The columns of a `SummaryRow`, for a query on `contacts` with `SUMMARY_JOINS`. */
 export const SUMMARY_COLUMNS = `
   contacts.id, contacts.name, contacts.name_ne AS nameNe,

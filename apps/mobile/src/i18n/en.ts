@@ -118,6 +118,7 @@ export const en = {
     countInArea_one: '{{count, number}} contact in {{name}}',
     countInArea_other: '{{count, number}} contacts in {{name}}',
     corrected: 'Showing “{{corrected}}” for “{{typed}}”',
+    widened: 'None is listed there. These are in the same district.',
     showAll_one: 'See {{count, number}} match across Nepal',
     showAll_other: 'See all {{count, number}} across Nepal',
     noResults: 'No contacts match',

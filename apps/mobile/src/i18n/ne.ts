@@ -110,6 +110,7 @@ export const ne: Translation = {
     countInArea_one: '{{name}}मा {{count, number}} सम्पर्क',
     countInArea_other: '{{name}}मा {{count, number}} सम्पर्क',
     corrected: '“{{typed}}” को सट्टा “{{corrected}}” का नतिजा',
+    widened: 'त्यहाँको कुनै भेटिएन। यी सोही जिल्लाका हुन्।',
     showAll_one: 'नेपालभरको {{count, number}} नतिजा हेर्नुहोस्',
     showAll_other: 'नेपालभरका सबै {{count, number}} हेर्नुहोस्',
     noResults: 'मिल्ने सम्पर्क भेटिएन',

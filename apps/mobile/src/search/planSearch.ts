@@ -17,6 +17,8 @@ export type SearchPlan = ParsedQuery & {
   categoryWordCount: number;
   /** The province that the query gives by number. */
   provinceId: string | null;
+  /** When not empty, only the districts of these palikas are listed. */
+  neighborPalikaIds: string[];
   /** The areas and categories that the words name. Their contacts rank higher. */
   labels: LabelMatch[];
 };
@@ -54,7 +56,9 @@ function planWords(
   const tokens = words
     .map((word, index) => {
       const isSpellingOnly = spellingOnlyIndexes.includes(index);
-      const patterns = listTermPatterns(word).filter((p) => !(isSpellingOnly && p.isPhonetic));
+      const patterns = listTermPatterns(word).filter(
+        ({ isPhonetic }) => !(isSpellingOnly && isPhonetic),
+      );
       return { index, word, patterns };
     })
     .filter(({ word }) => !isStopWord(word) || words.every(isStopWord))
@@ -66,6 +70,7 @@ function planWords(
     categoryIds: [],
     categoryWordCount: 0,
     provinceId: province?.id ?? null,
+    neighborPalikaIds: [],
     labels,
   };
 

@@ -102,6 +102,13 @@ function buildSource(plan: SearchPlan, { isScored }: { isScored: boolean }): Sql
       parameters: plan.categoryIds,
     });
   }
+  if (plan.neighborPalikaIds.length > 0) {
+    conditions.push({
+      sql: `contacts.district_id IN (
+              SELECT district_id FROM palikas WHERE id IN (SELECT value FROM json_each(?)))`,
+      parameters: [JSON.stringify(plan.neighborPalikaIds)],
+    });
+  }
   if (plan.phoneDigits) {
     const digits = plan.phoneDigits;
     conditions.push({

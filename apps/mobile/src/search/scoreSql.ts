@@ -1,11 +1,11 @@
-import { joinSql, type SqlCondition } from '../directory/contactSql';
+import { joinSql, LAST_RESORT_PRIORITY, type SqlCondition } from '../directory/contactSql';
 import type { LabelMatch } from './findLabels';
 import type { SearchPlan } from './planSearch';
 import { toKeyTerm, toSubstring, type TermPattern } from './terms';
 
 /** Points for each typed word. A spelling outranks a key, and a name outranks a label. */
 const NAME_POINTS = { literal: 10, literalPrefix: 7, phonetic: 6, phoneticPrefix: 2 };
-const LABEL_POINTS = { literal: 9, phonetic: 6, partial: 3 };
+const LABEL_POINTS = { literal: 9, phonetic: 4, partial: 3 };
 const LOCALITY_PENALTY = 1;
 
 /** The same for every contact of a plan. It keeps the scores of two plans comparable. */
@@ -14,19 +14,28 @@ const CATEGORY_WORD_POINTS = NAME_POINTS.literal + LABEL_POINTS.literal;
 /** Points for the query as a whole. */
 const WHOLE_NAME_POINTS = 30;
 const NAME_START_POINTS = 3;
+/** In a list of a category, outweighs a name that happens to contain the area's. */
+const LAST_RESORT_PENALTY = 12;
 const WHOLE_PHONE_POINTS = 100;
 const PHONE_START_POINTS = 50;
+
+const LAST_RESORT_SCORE: SqlCondition = {
+  sql: `iif(contacts.priority >= ${LAST_RESORT_PRIORITY}, -${LAST_RESORT_PENALTY}, 0)`,
+  parameters: [],
+};
 
 /** A contact's phones as `"014221119","100"`, in which a quote marks each end of a number. */
 export const PHONE_DIGITS = "replace(contacts.phones, '-', '')";
 
 /** The SQL expression that scores a row of `contacts` joined with `search_names`. */
 export function buildScore(plan: SearchPlan): SqlCondition {
+  const isCategoryInArea = plan.categoryIds.length > 0 && plan.labels.length > 0;
   return sumScores([
     { sql: String(plan.categoryWordCount * CATEGORY_WORD_POINTS), parameters: [] },
     ...plan.patternsByWord.map(scoreWord),
     ...(plan.patternsByWord.length > 0 ? [scoreWholeName(plan.words)] : []),
     ...scoreLabels(plan.labels),
+    ...(isCategoryInArea ? [LAST_RESORT_SCORE] : []),
     ...(plan.phoneDigits ? [scorePhone(plan.phoneDigits)] : []),
   ]);
 }

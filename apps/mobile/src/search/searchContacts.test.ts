@@ -42,6 +42,10 @@ describe('names', () => {
     expect(await findFirstName('asha aspatal')).toBe('Asha Hospital');
   });
 
+  it('ranks the typed spelling above a name and a village that only sound like it', async () => {
+    expect(await findFirstName('gangalal')).toMatch(/^Shahid Gangalal/);
+  });
+
   it('requires every word', async () => {
     expect(await findIds('bir hospital kaski')).toEqual([]);
   });
@@ -53,6 +57,7 @@ describe('categories', () => {
     ['prahari', '100'],
     ['police near me', '100'],
     ['emergency', '100'],
+    ['amb', '102'],
     ['damkal', '101'],
     ['आगो', '101'],
     ['ambulence', '102'],
@@ -88,6 +93,10 @@ describe('categories', () => {
     );
   });
 
+  it("does not put a speciality hospital first for having the district's name", async () => {
+    expect(await findFirstName('hospital chitwan')).toBe('Bharatpur Hospital');
+  });
+
   it('keeps traffic police apart from police', async () => {
     expect(await findIds('traffic police')).toEqual(
       await listIds({ categoryId: 'traffic_police' }),
@@ -102,6 +111,21 @@ describe('categories', () => {
 describe('areas', () => {
   it.each(['ghandruk', 'घान्द्रुक'])('finds the palika of the village "%s"', async (text) => {
     expect(await findFirstName(text)).toBe('Annapurna Rural Municipality');
+  });
+
+  it('lists the district, and says so, for a category that a village lacks', async () => {
+    expect(await search('ghandruk hospital')).toMatchObject({
+      contacts: await listContacts(
+        database,
+        { ...KASKI, categoryId: 'hospital' },
+        { limit: 500, offset: 0 },
+      ),
+      isWidened: true,
+    });
+  });
+
+  it.each(['pokhara ward 15', 'police dolpa'])('does not widen the area of "%s"', async (text) => {
+    expect(await findIds(text)).toEqual([]);
   });
 
   it('finds a district by its alias', async () => {

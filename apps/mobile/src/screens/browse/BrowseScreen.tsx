@@ -25,7 +25,11 @@ export function BrowseScreen({ navigation, route }: ScreenProps<'Browse'>): Reac
   const areaName = areaEntity
     ? getName(areaEntity)
     : t(filter.isNationwide ? 'area.nationwide' : 'area.nepal');
-  const openLevel = (params: BrowseParams): void => navigation.push('Browse', params);
+
+  function openLevel(params: BrowseParams): void {
+    // The second tap of a double tap finds this screen already covered.
+    if (navigation.isFocused()) navigation.push('Browse', params);
+  }
 
   function changeFilter(nextFilter: ContactFilter): void {
     locator.reset();

@@ -57,6 +57,9 @@ export function ResultSummary({ search, resolved, locator, onClearFilters }: Pro
           })}
         />
       )}
+      {hasResults && search.isWidened && (
+        <Banner tone="blue" icon="map-marker-radius" title={t('search.widened')} />
+      )}
       {hasResults && search.unfilteredCount > search.totalCount && (
         <View style={styles.hiddenMatches}>
           <Chip
