@@ -6,7 +6,7 @@ type SampleLocation = {
   names?: Partial<GeocodedNames>;
 };
 
-export const SAMPLE_LOCATIONS = {
+const SAMPLE_LOCATIONS = {
   pokhara: {
     label: 'Pokhara, Kaski',
     position: { latitude: 28.20961, longitude: 83.98563, accuracyMeters: 12 },

@@ -20,7 +20,7 @@ export const KASKI = { provinceId: '4', districtId: '405' };
 export const POKHARA = { ...KASKI, palikaId: '40504' };
 export const ANNAPURNA = { ...KASKI, palikaId: '40503' };
 
-export const NATIONAL_CONTACTS = [
+const NATIONAL_CONTACTS = [
   createContact({
     id: 'police',
     name: 'Police',
