@@ -2,7 +2,10 @@ import { expect, test } from './support/fixtures';
 
 test.use({ viewport: { width: 1280, height: 900 } });
 
-test.beforeEach(({ app }) => app.launch());
+test.beforeEach(async ({ app, page }) => {
+  await app.launch();
+  await expect(page.frameLocator('iframe').getByText('Child Helpline')).toBeVisible();
+});
 
 test('the panel shows the number last dialled', async ({ page }) => {
   await page.frameLocator('iframe').getByRole('button', { name: 'Call Fire, 1 0 1' }).click();

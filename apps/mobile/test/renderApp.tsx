@@ -14,7 +14,7 @@ import { App } from '../App';
 import { createDirectoryFile } from '../scripts/directoryFile';
 import type { PersonalContact } from '../src/personal/personalContact';
 import { createPersonalStore } from '../src/personal/personalStore';
-import { DEFAULT_SETTINGS, saveSettings, type Settings } from '../src/settings/settings';
+import { saveSettings, type Settings } from '../src/settings/settings';
 import type { DatasetChanges } from '../src/sync/apiTypes';
 import { createFakeServices, type FakeServices } from './fakeServices';
 
@@ -34,7 +34,6 @@ export async function launchApp({
   contacts = [],
 }: Options = {}) {
   await saveSettings(services.settingsStore, {
-    ...DEFAULT_SETTINGS,
     disclaimerAccepted: true,
     ...settings,
   });

@@ -11,6 +11,7 @@ async function showAreaSection(app: PreviewApp) {
 
 async function openCannotCallSheet(app: PreviewApp) {
   await app.launch({ controls: { calls: 'unavailable' } });
+  await expect(app.getButton(/1 0 9 8$/)).toBeVisible();
   await app.press(/1 0 0$/);
   await app.showText(app.t('call.unavailableTitle'));
 }

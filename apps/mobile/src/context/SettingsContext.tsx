@@ -2,14 +2,13 @@ import {
   createContext,
   useEffect,
   useMemo,
-  useRef,
   useState,
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
 import { I18nextProvider } from 'react-i18next';
 
-import { withTimeout } from '../async/withTimeout';
+import { createSerialQueue } from '../async/serialQueue';
 import { LaunchView } from '../components/LaunchView';
 import { createI18n } from '../i18n/createI18n';
 import { chooseLanguage } from '../i18n/languages';
@@ -18,7 +17,7 @@ import { useServices } from './ServicesContext';
 import { useToast } from './ToastContext';
 import { useRequiredContext } from './useRequiredContext';
 
-const LOAD_TIMEOUT_MS = 3000;
+const LOAD_TIMEOUT_MS = 1500;
 
 type SettingsValue = { settings: Settings; updateSettings: (changes: Partial<Settings>) => void };
 
@@ -28,27 +27,29 @@ const SettingsContext = createContext<SettingsValue | null>(null);
 export function SettingsProvider({ children }: PropsWithChildren): ReactElement {
   const { settingsStore, device } = useServices();
   const showToast = useToast();
-  const [settings, setSettings] = useState<Settings | null>(null);
-  // Lets a callback from an earlier render build on the newest values.
-  const latestSettings = useRef(DEFAULT_SETTINGS);
+  const [storedSettings, setStoredSettings] = useState<Settings | null>(null);
+  const [changedSettings, setChangedSettings] = useState<Partial<Settings>>({});
+  const [enqueue] = useState(createSerialQueue);
+  const settings = storedSettings && { ...storedSettings, ...changedSettings };
 
+  // A slow or unreadable store must not keep anyone from the emergency numbers.
   useEffect(() => {
-    // Unreadable settings must not keep anyone from the emergency numbers.
-    void withTimeout(loadSettings(settingsStore), LOAD_TIMEOUT_MS)
+    const timer = setTimeout(() => setStoredSettings(DEFAULT_SETTINGS), LOAD_TIMEOUT_MS);
+    void loadSettings(settingsStore)
       .catch(() => DEFAULT_SETTINGS)
       .then((loadedSettings) => {
-        latestSettings.current = loadedSettings;
-        setSettings(loadedSettings);
+        clearTimeout(timer);
+        setStoredSettings(loadedSettings);
       });
+    return () => clearTimeout(timer);
   }, [settingsStore]);
 
   const language = settings?.language ?? chooseLanguage(device.getLanguageCodes());
   const i18n = useMemo(() => createI18n(language), [language]);
 
   function updateSettings(changes: Partial<Settings>): void {
-    latestSettings.current = { ...latestSettings.current, ...changes };
-    setSettings(latestSettings.current);
-    saveSettings(settingsStore, latestSettings.current).catch(() =>
+    setChangedSettings((previous) => ({ ...previous, ...changes }));
+    enqueue(() => saveSettings(settingsStore, changes)).catch(() =>
       showToast(i18n.t('settings.saveFailed')),
     );
   }

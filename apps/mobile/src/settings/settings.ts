@@ -22,10 +22,21 @@ export type Settings = z.infer<typeof settingsSchema>;
 
 export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({});
 
+/** Rejects when the store cannot be read. Stored text that is not a JSON object gives the defaults. */
 export async function loadSettings(store: KeyValueStore): Promise<Settings> {
-  return settingsSchema.parse(JSON.parse((await store.getItem(SETTINGS_KEY)) ?? '{}'));
+  const json = await store.getItem(SETTINGS_KEY);
+  try {
+    return settingsSchema.parse(JSON.parse(json ?? '{}'));
+  } catch {
+    return DEFAULT_SETTINGS;
+  }
 }
 
-export function saveSettings(store: KeyValueStore, settings: Settings): Promise<void> {
-  return store.setItem(SETTINGS_KEY, JSON.stringify(settings));
+/** Keeps every stored field that `changes` does not name. Calls must not overlap. */
+export async function saveSettings(
+  store: KeyValueStore,
+  changes: Partial<Settings>,
+): Promise<void> {
+  const settings = { ...(await loadSettings(store)), ...changes };
+  await store.setItem(SETTINGS_KEY, JSON.stringify(settings));
 }

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import fs from 'node:fs';
 import path from 'node:path';
 
+import { POKHARA } from '../../../test/datasetFixture';
 import { createFakeServices } from '../../../test/fakeServices';
 import {
   createDeferred,
@@ -12,6 +13,7 @@ import {
   renderApp,
   restartApp,
 } from '../../../test/renderApp';
+import { saveSettings } from '../../settings/settings';
 
 describe('the first-run notice', () => {
   test('acceptance 1: a fresh install in airplane mode dials the police from Home', async () => {
@@ -54,6 +56,17 @@ test('a directory that is slow to open does not delay the emergency numbers', as
   await press('Call Police, 1 0 0');
   expect(services.dialer.dial).toHaveBeenCalledWith('100');
   await installation.resolve();
+});
+
+test('settings that are slow to load are not overwritten by the defaults', async () => {
+  const services = createFakeServices();
+  await saveSettings(services.settingsStore, { homeArea: POKHARA });
+  const slowRead = createDeferred<string | null>();
+  jest.spyOn(services.settingsStore, 'getItem').mockReturnValueOnce(slowRead.promise);
+  renderApp(services);
+  await press('I understand');
+  await restartApp(services);
+  expect(await findButton('Change area: Pokhara')).toBeOnTheScreen();
 });
 
 describe('a failure', () => {
