@@ -4,7 +4,6 @@ import type { Page } from '@playwright/test';
 import { MIN_TARGET_SIZE } from '../src/theme';
 import { LAYOUTS, STATES } from './states';
 import { expect, test } from './support/fixtures';
-import { waitUntilSettled } from './support/waitUntilSettled';
 
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
@@ -50,28 +49,16 @@ function listOverflowingTexts(page: Page) {
 }
 
 for (const [stateName, openState] of Object.entries(STATES)) {
-  test(`${stateName} passes axe and has 48-point targets`, async ({
-    app,
-    page,
-    server,
-    expectedErrors,
-  }) => {
-    await openState(app, { server, expectedErrors });
-    await waitUntilSettled(page);
+  test(`${stateName} passes axe and has 48-point targets`, async ({ page, showState }) => {
+    await showState(openState);
     expect([...(await listAxeViolations(page)), ...(await listSmallTargets(page))]).toEqual([]);
   });
 
   test.describe('in Nepali, on a small screen, with text at 200%', () => {
     test.use({ ...LAYOUTS['320x568-text200'], language: 'ne' });
 
-    test(`${stateName} keeps its text on the screen`, async ({
-      app,
-      page,
-      server,
-      expectedErrors,
-    }) => {
-      await openState(app, { server, expectedErrors });
-      await waitUntilSettled(page);
+    test(`${stateName} keeps its text on the screen`, async ({ page, showState }) => {
+      await showState(openState);
       expect(await listOverflowingTexts(page)).toEqual([]);
     });
   });

@@ -5,16 +5,14 @@ import { REPOSITORY_DIRECTORY } from '../scripts/paths';
 import { LANGUAGES } from '../src/i18n/languages';
 import { LAYOUTS, STATES } from './states';
 import { test } from './support/fixtures';
-import { waitUntilSettled } from './support/waitUntilSettled';
 
 for (const [layoutName, layout] of Object.entries(LAYOUTS)) {
   for (const language of LANGUAGES) {
     test.describe(`${layoutName} ${language}`, () => {
       test.use({ ...layout, language });
       for (const [stateName, openState] of Object.entries(STATES)) {
-        test(stateName, async ({ app, page, server, expectedErrors }) => {
-          await openState(app, { server, expectedErrors });
-          await waitUntilSettled(page);
+        test(stateName, async ({ page, showState }) => {
+          await showState(openState);
           await page.screenshot({
             path: path.join(
               REPOSITORY_DIRECTORY,

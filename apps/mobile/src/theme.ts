@@ -14,7 +14,6 @@ export const colors = {
   danger: '#C62828',
   backdrop: 'rgba(11, 29, 42, 0.5)',
   overlayOnColor: 'rgba(255, 255, 255, 0.2)',
-  transparent: 'transparent',
 } as const;
 
 export const tones = {

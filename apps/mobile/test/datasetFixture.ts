@@ -17,6 +17,7 @@ export function createContact(overrides: Partial<ContactRecord> & { id: string }
 }
 
 export const KASKI = { provinceId: '4', districtId: '405' };
+export const HUMLA = { provinceId: '6', districtId: '603' };
 export const POKHARA = { ...KASKI, palikaId: '40504' };
 export const ANNAPURNA = { ...KASKI, palikaId: '40503' };
 

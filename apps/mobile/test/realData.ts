@@ -1,7 +1,5 @@
 import { readSnapshot } from '../scripts/directoryFile';
-import type { ContactRecord, DatasetChanges } from '../src/sync/apiTypes';
-
-type TableName = Exclude<keyof DatasetChanges, 'meta' | 'baseVersion'>;
+import type { ContactRecord, DatasetChanges, TableName } from '../src/sync/apiTypes';
 
 export const REAL_DATASET = readSnapshot();
 

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import type { DatasetChanges, DatasetMeta } from '../src/sync/apiTypes';
+import type { DatasetChanges, DatasetMeta, TableName } from '../src/sync/apiTypes';
 
 export const TABLE_NAMES = [
   'provinces',
@@ -11,7 +11,6 @@ export const TABLE_NAMES = [
   'contacts',
 ] as const;
 
-type TableName = (typeof TABLE_NAMES)[number];
 type Row = DatasetChanges[TableName][number];
 type StampedRow = { row: Row; updatedAt: string };
 

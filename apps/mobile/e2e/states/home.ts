@@ -1,8 +1,8 @@
-import { POKHARA } from '../../test/datasetFixture';
+import { HUMLA, POKHARA } from '../../test/datasetFixture';
 import { findRecord } from '../../test/realData';
 import { expect } from '../support/fixtures';
 import type { PreviewApp } from '../support/PreviewApp';
-import { FAMILY, HUMLA, LARGE_FAMILY, PHOTO_STORAGE } from './samples';
+import { FAMILY, LARGE_FAMILY, PHOTO_STORAGE } from './samples';
 import type { States } from './types';
 
 async function showAreaSection(app: PreviewApp) {

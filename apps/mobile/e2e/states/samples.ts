@@ -1,7 +1,5 @@
 import { createPersonalContact } from '../../test/personalFixture';
 
-export const HUMLA = { provinceId: '6', districtId: '603' };
-
 export const FAMILY = [
   createPersonalContact('Aama', { relation: 'Mother' }),
   createPersonalContact('Buwa', { relation: 'Father' }),

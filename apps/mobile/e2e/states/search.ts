@@ -1,8 +1,7 @@
 import { FILTER_FIELDS, type FilterField } from '../../src/directory/filters';
-import { KASKI } from '../../test/datasetFixture';
+import { HUMLA, KASKI } from '../../test/datasetFixture';
 import { countRealContacts, findRecord, REAL_DATASET } from '../../test/realData';
 import { expect } from '../support/fixtures';
-import { HUMLA } from './samples';
 import type { OpenState, States } from './types';
 
 function createFilterSheetState(field: FilterField): OpenState {

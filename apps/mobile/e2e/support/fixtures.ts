@@ -6,7 +6,9 @@ import type { Controls } from '../../dev/controls';
 import type { Language } from '../../src/i18n/languages';
 import { startDatasetServer, type DatasetServer } from '../../test/datasetServer';
 import { REAL_DATASET } from '../../test/realData';
+import type { OpenState } from '../states/types';
 import { PreviewApp } from './PreviewApp';
+import { waitUntilSettled } from './waitUntilSettled';
 
 type Fixtures = {
   language: Language;
@@ -16,6 +18,8 @@ type Fixtures = {
   /** Console errors that the test causes on purpose. Any other error or warning fails it. */
   expectedErrors: RegExp[];
   app: PreviewApp;
+  /** Opens a state and waits until the page has settled in it. */
+  showState: (openState: OpenState) => Promise<void>;
 };
 
 export const test = baseTest.extend<Fixtures>({
@@ -49,6 +53,11 @@ export const test = baseTest.extend<Fixtures>({
       problems.filter((problem) => !expectedErrors.some((pattern) => pattern.test(problem))),
     ).toEqual([]);
   },
+  showState: ({ app, server, expectedErrors }, provide) =>
+    provide(async (openState) => {
+      await openState(app, { server, expectedErrors });
+      await waitUntilSettled(app.page);
+    }),
 });
 
 export { expect };

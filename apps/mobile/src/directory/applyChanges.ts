@@ -1,9 +1,7 @@
 import { indexContacts, reindexContactsOfLabels, unindexContacts } from '../search/indexContacts';
 import { indexLabels, LABEL_KINDS, LABEL_TABLES } from '../search/indexLabels';
 import type { Database, SqlExecutor } from '../storage/database';
-import type { DatasetChanges, DatasetMeta } from '../sync/apiTypes';
-
-type TableName = Exclude<keyof DatasetChanges, 'meta' | 'baseVersion'>;
+import type { DatasetChanges, DatasetMeta, TableName } from '../sync/apiTypes';
 
 /** The API fields that each table stores, each in the column of the same name in snake case. */
 const TABLE_FIELDS: { [Table in TableName]: (keyof DatasetChanges[Table][number])[] } = {

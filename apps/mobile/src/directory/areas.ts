@@ -63,3 +63,10 @@ export function toArea(path: AreaPath): Area {
     palikaId: path.palika?.id,
   };
 }
+
+/** The palika, else the district, else the province of `path`. Undefined for all of Nepal. */
+export function getNarrowestEntity<Path extends AreaPath>(
+  path: Path,
+): NamedEntity | Path['province'] {
+  return path.palika ?? path.district ?? path.province;
+}

@@ -1,4 +1,4 @@
-import { toArea } from '../directory/areas';
+import { getNarrowestEntity, toArea } from '../directory/areas';
 import type { SqlCondition } from '../directory/contactSql';
 import type { Area, AreaLevel, AreaPath, NamedEntity } from '../directory/types';
 import type { SqlExecutor } from '../storage/database';
@@ -166,7 +166,7 @@ function toAreaMatch(row: AreaRow, substrings: string[]): AreaMatch {
     district: row.level === 'province' ? undefined : district,
     palika: row.level === 'palika' ? palika : undefined,
   };
-  const entity = path.palika ?? path.district ?? path.province;
+  const entity = getNarrowestEntity(path);
   return {
     level: row.level,
     entity,

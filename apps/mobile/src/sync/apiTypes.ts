@@ -4,6 +4,7 @@ type Schemas = components['schemas'];
 
 export type DatasetMeta = Schemas['DatasetMeta'];
 export type DatasetChanges = Schemas['DatasetChanges'];
+export type TableName = Exclude<keyof DatasetChanges, 'meta' | 'baseVersion'>;
 export type ProvinceRecord = Schemas['Province'];
 export type DistrictRecord = Schemas['District'];
 export type PalikaRecord = Schemas['Palika'];

@@ -4,6 +4,7 @@ import { LocationStatus } from '../../components/location/LocationStatus';
 import { Button } from '../../components/ui/Button';
 import { Header } from '../../components/ui/Header';
 import { Screen, ScrollContent } from '../../components/ui/Screen';
+import { getNarrowestEntity } from '../../directory/areas';
 import type { ContactFilter } from '../../directory/types';
 import { useResolvedFilter } from '../../hooks/directoryQueries';
 import { useLocale } from '../../hooks/useLocale';
@@ -21,7 +22,7 @@ export function BrowseScreen({ navigation, route }: ScreenProps<'Browse'>): Reac
   const locator = useLocator((area) => navigation.replaceParams({ filter: area }));
   if (!resolved) return null;
   const { filter, province, district, palika, category } = resolved;
-  const areaEntity = palika ?? district ?? province;
+  const areaEntity = getNarrowestEntity(resolved);
   const areaName = areaEntity
     ? getName(areaEntity)
     : t(filter.isNationwide ? 'area.nationwide' : 'area.nepal');

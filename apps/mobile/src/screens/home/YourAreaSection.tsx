@@ -10,6 +10,7 @@ import { Chip } from '../../components/ui/Chip';
 import { SectionTitle } from '../../components/ui/Section';
 import { TextButton } from '../../components/ui/TextButton';
 import { useSettings } from '../../context/SettingsContext';
+import { getNarrowestEntity } from '../../directory/areas';
 import type { Area } from '../../directory/types';
 import { useResolvedFilter } from '../../hooks/directoryQueries';
 import { useLocale } from '../../hooks/useLocale';
@@ -26,7 +27,7 @@ export function YourAreaSection({ scrollIntoView }: Props): ReactElement | null 
   const locator = useLocator((homeArea) => updateSettings({ homeArea }));
   const resolved = useResolvedFilter(settings.homeArea);
   if (!resolved) return null;
-  const chosenEntity = resolved.palika ?? resolved.district ?? resolved.province;
+  const chosenEntity = getNarrowestEntity(resolved);
 
   function selectArea(homeArea: Area): void {
     setIsPickerOpen(false);

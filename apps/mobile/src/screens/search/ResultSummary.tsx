@@ -6,6 +6,7 @@ import { AppText } from '../../components/ui/AppText';
 import { Banner } from '../../components/ui/Banner';
 import { Chip } from '../../components/ui/Chip';
 import { TextButton } from '../../components/ui/TextButton';
+import { getNarrowestEntity } from '../../directory/areas';
 import type { ResolvedFilter } from '../../hooks/directoryQueries';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { ContactSearch } from '../../hooks/useContactSearch';
@@ -23,7 +24,7 @@ type Props = {
 /** What stands above the results: their number, corrected words, and matches that filters hide. */
 export function ResultSummary({ search, resolved, locator, onClearFilters }: Props): ReactElement {
   const { t, getName } = useLocale();
-  const areaEntity = resolved.palika ?? resolved.district ?? resolved.province;
+  const areaEntity = getNarrowestEntity(resolved);
   const countText =
     search &&
     t('search.countInArea', {

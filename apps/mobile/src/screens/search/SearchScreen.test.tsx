@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 
-import { createContact, createDataset, KASKI, POKHARA } from '../../../test/datasetFixture';
+import { createContact, createDataset, HUMLA, KASKI, POKHARA } from '../../../test/datasetFixture';
 import { createFakeServices } from '../../../test/fakeServices';
 import { countRealContacts, REAL_DATASET } from '../../../test/realData';
 import {
@@ -15,8 +15,6 @@ import {
   searchFor,
 } from '../../../test/renderApp';
 import type { ContactSummary } from '../../directory/types';
-
-const HUMLA = { provinceId: '6', districtId: '603' };
 
 function getListedContacts(): ContactSummary[] {
   return screen.UNSAFE_getByType(FlatList).props.data;
